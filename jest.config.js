@@ -1,0 +1,36 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/.stryker-tmp'];
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@notifee',
+  '@nkzw',
+  '@shopify/flash-list',
+  'reanimated-color-picker',
+  'standard-navigation',
+];
+
+/** Domain, service and build tests, which need no React Native environment. */
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['<rootDir>/test/**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/test/(adapters|screens)/'],
+  transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', isNodeEnv: true } }] },
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+};
+
+const androidProject = {
+  displayName: 'android',
+  preset: 'jest-expo/android',
+  testMatch: ['<rootDir>/test/(adapters|screens)/**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+};
+
+// The timeout covers the first screen test, which transforms React Native on a cold cache.
+module.exports = { projects: [nodeProject, androidProject], testTimeout: 180_000 };
