@@ -1,0 +1,70 @@
+import { createSvg, type ViewBox } from './svg';
+
+/** The part of the drawing that a launcher shows: the central 72 dp of an adaptive icon. */
+const VISIBLE_BOX: ViewBox = { x: 0, y: 0, width: 132, height: 132 };
+/** The 108 dp adaptive icon layer. Its 66 dp safe zone is a circle of radius 60.5 at (66, 66). */
+const LAYER_BOX: ViewBox = { x: -33, y: -33, width: 198, height: 198 };
+/** The silhouette plus the padding of a status bar icon. */
+const SILHOUETTE_BOX: ViewBox = { x: 18, y: 17, width: 96, height: 96 };
+
+const SUN = { x: 66, y: 84, radius: 22 };
+const RAY_INNER_RADIUS = 32;
+const RAYS = [
+  { angleDeg: -69, outerRadius: 38 },
+  { angleDeg: -46, outerRadius: 43 },
+  { angleDeg: -23, outerRadius: 47 },
+  { angleDeg: 0, outerRadius: 50 },
+  { angleDeg: 23, outerRadius: 55 },
+  { angleDeg: 46, outerRadius: 46 },
+  { angleDeg: 69, outerRadius: 39 },
+];
+
+const FAR_HILL_PATH =
+  'M-33 116C-18 118-8 113 2 103C20 84 38 88 58 100C84 118 102 112 132 87C143 78 154 75 165 76V165H-33Z';
+const NEAR_HILL_PATH =
+  'M-33 124C-15 125-4 119 10 115C30 111 46 121 66 119C86 117 102 104 122 108C138 111 150 116 165 113V165H-33Z';
+const HORIZON_PATH = 'M28 97C42 90 54 93 66 98S92 104 104 96';
+
+const SKY = `
+  <linearGradient id="sky" gradientUnits="userSpaceOnUse" x1="36" y1="0" x2="92" y2="152">
+    <stop offset="0" stop-color="#1E1B4B" /><stop offset="0.5" stop-color="#55306B" />
+    <stop offset="0.76" stop-color="#B0485A" /><stop offset="1" stop-color="#F59A52" />
+  </linearGradient>
+  <rect x="-33" y="-33" width="198" height="198" fill="url(#sky)" />`;
+
+function drawSun(color: string, rayWidth: number): string {
+  const rays = RAYS.map(
+    ({ angleDeg, outerRadius }) =>
+      `<path d="M0 ${-RAY_INNER_RADIUS}V${-outerRadius}" transform="rotate(${angleDeg})" />`,
+  );
+  return `<g transform="translate(${SUN.x} ${SUN.y})">
+    <circle r="${SUN.radius}" fill="${color}" />
+    <g stroke="${color}" stroke-width="${rayWidth}" stroke-linecap="round">${rays.join('')}</g>
+  </g>`;
+}
+
+const LANDSCAPE = `${drawSun('#FFE3A8', 5)}
+  <path d="${FAR_HILL_PATH}" fill="#4A2450" />
+  <path d="${NEAR_HILL_PATH}" fill="#24173D" />`;
+
+/** Android tints this by its alpha channel, so a transparent gap separates sun and horizon. */
+const SILHOUETTE = `
+  <mask id="above-horizon">
+    <rect width="132" height="132" fill="white" />
+    <path d="${HORIZON_PATH}V132H28Z" stroke="black" stroke-width="15" />
+  </mask>
+  <g mask="url(#above-horizon)">${drawSun('white', 6.5)}</g>
+  <path d="${HORIZON_PATH}" fill="none" stroke="white" stroke-width="6.5" stroke-linecap="round" />`;
+
+export const ICON_SVG = createSvg(VISIBLE_BOX, SKY + LANDSCAPE);
+export const ADAPTIVE_BACKGROUND_SVG = createSvg(LAYER_BOX, SKY);
+export const ADAPTIVE_FOREGROUND_SVG = createSvg(LAYER_BOX, LANDSCAPE);
+export const ADAPTIVE_MONOCHROME_SVG = createSvg(LAYER_BOX, SILHOUETTE);
+export const NOTIFICATION_ICON_SVG = createSvg(SILHOUETTE_BOX, SILHOUETTE);
+
+/** A disc with its own sky, so that one image suits the light and the dark splash background. */
+export const SPLASH_ICON_SVG = createSvg(
+  VISIBLE_BOX,
+  `<mask id="disc"><circle cx="66" cy="66" r="66" fill="white" /></mask>
+  <g mask="url(#disc)">${SKY}${LANDSCAPE}</g>`,
+);
