@@ -1,0 +1,98 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Switch, type SwitchProps } from '@/components/ui/Switch';
+import { SWITCH_WIDTH } from '@/components/ui/SwitchTrack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/use-large-text';
+import { useStyles, type Theme } from '@/hooks/use-theme';
+
+const CHEVRON_SIZE = 20;
+
+interface SectionProps {
+  icon: IconName;
+  title: string;
+  summary: string;
+  /** Adds a switch to the header, with `title` as its accessible name. */
+  toggle?: Omit<SwitchProps, 'label'>;
+  isInitiallyOpen?: boolean;
+  /** Mounted only while the section is open. */
+  children: ReactNode;
+}
+
+export function Section({
+  icon,
+  title,
+  summary,
+  toggle,
+  isInitiallyOpen = false,
+  children,
+}: SectionProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Touchable
+          aria-label={`${title}, ${summary}`}
+          aria-expanded={isOpen}
+          onPress={() => setIsOpen(!isOpen)}
+          style={styles.headerButton}
+        >
+          {!isLargeText && (
+            <View style={styles.iconCircle}>
+              <Icon name={icon} color="primary" />
+            </View>
+          )}
+          <View style={[styles.labels, toggle && styles.labelsBesideSwitch]}>
+            <Text weight="medium">{title}</Text>
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {summary}
+            </Text>
+          </View>
+          <Icon
+            name={isOpen ? 'chevron-up' : 'chevron-down'}
+            size={CHEVRON_SIZE}
+            color="onSurfaceVariant"
+          />
+        </Touchable>
+        {/* The switch overlays the button because screen readers skip a nested control. */}
+        {toggle && (
+          <View style={styles.switch}>
+            <Switch label={title} {...toggle} />
+          </View>
+        )}
+      </View>
+      {isOpen && <View style={styles.content}>{children}</View>}
+    </Card>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    header: { justifyContent: 'center' },
+    headerButton: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.md,
+    },
+    iconCircle: {
+      width: 40,
+      height: 40,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADII.pill,
+      backgroundColor: colors.primaryContainer,
+    },
+    labels: { flex: 1 },
+    labelsBesideSwitch: { marginRight: SWITCH_WIDTH + SPACING.xs },
+    switch: { position: 'absolute', right: SPACING.lg + CHEVRON_SIZE + SPACING.md },
+    content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  });
