@@ -13,6 +13,9 @@ export const LIGHT_COLORS = {
   onError: '#FFFFFF',
   errorContainer: '#FFDAD6',
   onErrorContainer: '#410002',
+  /** A fill that is red in both themes, unlike `error`, which is pink in the dark one. */
+  danger: '#BA1A1A',
+  onDanger: '#FFFFFF',
   success: '#276B35',
   surface: '#FFF8F3',
   surfaceContainerLow: '#FFFFFF',
@@ -48,6 +51,8 @@ export const DARK_COLORS: ThemeColors = {
   onError: '#690005',
   errorContainer: '#93000A',
   onErrorContainer: '#FFDAD6',
+  danger: '#A8141A',
+  onDanger: '#FFFFFF',
   success: '#8AD49B',
   surface: '#10131C',
   surfaceContainerLow: '#191D29',

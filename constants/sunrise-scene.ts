@@ -2,7 +2,7 @@
 export const SUNRISE_SCENE = {
   /** A linear gradient. Coordinates are fractions of the bounding box. */
   sky: {
-    vector: { x1: 0, y1: 0, x2: 0.55, y2: 1.25 },
+    vector: { x1: 0, y1: 0, x2: 0.55, y2: 1.4 },
     stops: [
       { offset: 0, color: '#1E1B4B' },
       { offset: 0.45, color: '#55306B' },
@@ -11,7 +11,7 @@ export const SUNRISE_SCENE = {
     ],
   },
   /** A radial gradient around the sun that fades from `opacity` to transparent. */
-  glow: { color: '#FFC47A', opacity: 0.8, radiusInSunRadii: 3 },
+  glow: { color: '#FFC47A', opacity: 0.72, radiusInSunRadii: 3 },
   sunColor: '#FFE3A8',
   /** Back to front. Paths fill a square of `hillsBoxSize`, which each layout stretches. */
   hills: [

@@ -31,6 +31,3 @@ const VARIANT_SPECS = {
 export type TextVariant = keyof typeof VARIANT_SPECS;
 
 export const TEXT_VARIANTS: Record<TextVariant, TextVariantSpec> = VARIANT_SPECS;
-
-/** The system font scale from which rows drop decoration or stack to leave room for text. */
-export const LARGE_FONT_SCALE = 1.4;

@@ -15,7 +15,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { container?: ColorRole; content: Co
   tonal: { container: 'surfaceContainerHigh', content: 'onSurface' },
   text: { content: 'primary' },
   outlined: { content: 'primary' },
-  destructive: { container: 'error', content: 'onError' },
+  destructive: { container: 'danger', content: 'onDanger' },
 };
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {

@@ -42,6 +42,7 @@ export function Dialog({
         >
           <Text
             role="heading"
+            aria-level={2}
             variant={hasCompactTitle ? 'bodySmall' : 'title'}
             color={hasCompactTitle ? 'onSurfaceVariant' : 'onSurface'}
           >

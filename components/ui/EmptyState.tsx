@@ -19,7 +19,7 @@ export function EmptyState({ title, message, action }: EmptyStateProps): ReactEl
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <SunriseScene variant="round" />
-      <Text role="heading" variant="title" style={styles.title}>
+      <Text role="heading" aria-level={2} variant="title" style={styles.title}>
         {title}
       </Text>
       <Text color="onSurfaceVariant" style={styles.message}>

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { InlineAction, type Action } from '@/components/ui/InlineAction';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/spacing';
-import { useIsLargeText } from '@/hooks/use-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
+/** The action wraps below the text when it would leave less than this width, in dp. */
+const MIN_BODY_WIDTH = 200;
+
 const SEVERITY_STYLES = {
-  severe: { role: 'alert', container: 'error', content: 'onError' },
+  severe: { role: 'alert', container: 'danger', content: 'onDanger' },
   mild: { role: 'status', container: 'primaryContainer', content: 'onPrimaryContainer' },
 } as const;
 
@@ -29,19 +31,15 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const { role, container, content } = SEVERITY_STYLES[severity];
   return (
     <View
       role={role}
       aria-live="polite"
-      style={[
-        styles.notice,
-        isLargeText && styles.stackedNotice,
-        { backgroundColor: colors[container] },
-      ]}
+      style={[styles.notice, { backgroundColor: colors[container] }]}
     >
-      <View style={[styles.body, !isLargeText && styles.bodyInRow]}>
+      <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }]}>
         <Icon name={icon} size={24} color={content} />
         <View style={styles.labels}>
           <Text weight="semibold" color={content}>
@@ -60,15 +58,21 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.card },
-  stackedNotice: { flexDirection: 'column', alignItems: 'flex-end' },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    borderRadius: RADII.card,
+  },
   body: {
-    alignSelf: 'stretch',
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.lg,
+    paddingRight: SPACING.sm,
   },
-  bodyInRow: { flex: 1, paddingRight: SPACING.xs },
   labels: { flex: 1 },
 });

@@ -15,7 +15,12 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): R
   return (
     <View style={[styles.header, !leading && styles.topLevelHeader]}>
       {leading}
-      <Text role="heading" variant={leading ? 'title' : 'headline'} style={styles.title}>
+      <Text
+        role="heading"
+        aria-level={1}
+        variant={leading ? 'title' : 'headline'}
+        style={styles.title}
+      >
         {title}
       </Text>
       {trailing}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -8,10 +8,11 @@ import { SWITCH_WIDTH } from '@/components/ui/SwitchTrack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/spacing';
-import { useIsLargeText } from '@/hooks/use-large-text';
 import { useStyles, type Theme } from '@/hooks/use-theme';
 
 const CHEVRON_SIZE = 20;
+/** Below this window width divided by the font scale, the title needs the icon's space. */
+const MIN_SCALED_WIDTH_FOR_ICON = 330;
 
 interface SectionProps {
   icon: IconName;
@@ -33,7 +34,7 @@ export function Section({
   children,
 }: SectionProps): ReactElement {
   const styles = useStyles(createStyles);
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   return (
     <Card>
@@ -44,7 +45,7 @@ export function Section({
           onPress={() => setIsOpen(!isOpen)}
           style={styles.headerButton}
         >
-          {!isLargeText && (
+          {width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON && (
             <View style={styles.iconCircle}>
               <Icon name={icon} color="primary" />
             </View>

@@ -19,7 +19,7 @@ export function Sheet({ footer, children, ...overlayProps }: SheetProps): ReactE
     <Overlay {...overlayProps} style={[styles.frame, { marginTop: insets.top }]}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text role="heading" aria-level={2} variant="title" style={styles.title}>
             {overlayProps.title}
           </Text>
           {children}

@@ -63,7 +63,7 @@ export function SliderRow({
   }
 
   function commitValue(nextValue: number) {
-    changeValue(nextValue);
+    onChange(nextValue);
     onCommit?.(nextValue);
   }
 
