@@ -10,12 +10,14 @@ import { FIRST_LIGHT } from './scores/first-light';
 import { OPEN_MEADOW } from './scores/open-meadow';
 import { STILL_WATER } from './scores/still-water';
 import type { StereoSignal } from './signal';
+import { applyEnvelope } from './synthesis';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/audio');
-const TARGET_LOUDNESS_LUFS = -12;
+const TARGET_LOUDNESS_LUFS = -11;
 const LOUDNESS_TOLERANCE_LU = 0.5;
 const MAX_TRUE_PEAK_DBTP = -1;
-const GAIN_CORRECTION_COUNT = 3;
+const GAIN_CORRECTION_COUNT = 4;
+const BOUNDARY_FADE_SEC = 0.004;
 
 const SCORES: Record<BuiltInTrackId, Score> = {
   'builtin:first-light': FIRST_LIGHT,
@@ -35,10 +37,24 @@ function normalizeLoudness(loop: StereoSignal): StereoSignal {
   return normalized;
 }
 
+/**
+ * Starts and ends `loop` at zero. A nonzero boundary clicks when playback starts, and on every
+ * repeat if the decoder outputs the padding of the last Vorbis packet.
+ */
+function fadeBoundary(loop: StereoSignal, durationSec: number): StereoSignal {
+  const envelope = {
+    attackSec: BOUNDARY_FADE_SEC,
+    holdSec: durationSec - BOUNDARY_FADE_SEC,
+    releaseSec: BOUNDARY_FADE_SEC,
+  };
+  return { left: applyEnvelope(loop.left, envelope), right: applyEnvelope(loop.right, envelope) };
+}
+
 for (const { id, durationSec } of BUILT_IN_TRACKS) {
   const fileName = `${id.replace('builtin:', '')}.ogg`;
   const filePath = path.join(OUTPUT_DIRECTORY, fileName);
-  encodeVorbis(normalizeLoudness(renderScore(SCORES[id], durationSec)), filePath);
+  const loop = normalizeLoudness(renderScore(SCORES[id], durationSec));
+  encodeVorbis(fadeBoundary(loop, durationSec), filePath);
 
   const { loudnessLufs, truePeakDbtp } = measureFileLevels(filePath);
   const summary = `${fileName}: ${loudnessLufs} LUFS, ${truePeakDbtp} dBTP`;

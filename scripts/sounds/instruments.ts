@@ -90,7 +90,7 @@ export const renderVibraphone: Instrument = (note) => {
     { ratio: 4, amplitude: 0.13, decaySec: 0.35 },
     { ratio: 9.9, amplitude: 0.02, decaySec: 0.06 },
   ]);
-  return renderOvertones(overtones, { attackSec: 0.01, holdSec: note.holdSec, releaseSec: 1.6 });
+  return renderOvertones(overtones, { attackSec: 0.01, holdSec: note.holdSec, releaseSec: 1.2 });
 };
 
 export const renderMarimba: Instrument = (note) => {

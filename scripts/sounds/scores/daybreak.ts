@@ -23,7 +23,7 @@ export const DAYBREAK: Score = {
     },
     {
       instrument: renderMarimba,
-      gainDb: -6,
+      gainDb: -4,
       pan: -0.25,
       notation: `
         C4 G4 E5 G5 C4 G4 E5 G5 C4 G4 E5 G5 E5 G4 E5 G4 |
@@ -37,7 +37,7 @@ export const DAYBREAK: Score = {
     },
     {
       instrument: renderReed,
-      gainDb: -5,
+      gainDb: -3,
       pan: 0,
       notation: `
         C5 C5 C5 C5 C5 C5 C5 C5 | C5 C5 C5 C5 C5 - . . | C5 C5 C5 C5 C5 C5 C5 C5 | C5 C5 C5 C5 C5 - . . |

@@ -33,7 +33,7 @@ export const FIRST_LIGHT: Score = {
         .   | .       | .   | . . . . F#5 A5 |
         .   | .       | .   | D5 C#5 -       |
         F#5 | E5 - .  | E5  | D5             |
-        D5  | C#5 - . | B4  | . . . F#5 A5 D6`,
+        D5  | C#5 - . | B4  | . . F#5 A5 D6 .`,
     },
     {
       instrument: renderFeltPiano,
@@ -42,16 +42,16 @@ export const FIRST_LIGHT: Score = {
       hasPedal: true,
       notation: `
         D3 A3 F#4 A4 F#4 D4 | C#3 A3 E4 A4 E4 .   | B2 F#3 D4 A4 F#4 D4  | A2 A3 F#4 A4 . .   |
-        G3 D4 F#4 G4 F#4 D4 | F#3 D4 F#4 A4 F#4 . | E3 B3 G4 B4 G4 E4    | A3 E4 A4 E4 . .    |
+        G3 D4 F#4 B4 F#4 D4 | F#3 D4 F#4 A4 F#4 . | E3 B3 G4 B4 G4 E4    | A3 E4 A4 E4 . .    |
         G3 D4 G4 B4 D5 B4   | G3 E4 A4 C#5 A4 E4  | F#3 C#4 A4 C#5 A4 E4 | B3 D4 F#4 B4 F#4 . |
         E3 B3 G4 B4 G4 E4   | A3 E4 G4 A4 G4 E4   | D3 B3 G4 D4 G4 .     | D3 A3 F#4 . . .`,
     },
     {
       instrument: renderPad,
-      gainDb: -23,
+      gainDb: -19,
       pan: 0,
       notation: `
-        F#4+A4 | E4+A4  | F#4+B4  | F#4+A4 | G4+B4 | F#4+A4 | G4+B4 | E4+A4 |
+        F#4+A4 | E4+A4  | F#4+B4  | F#4+A4 | F#4+B4 | F#4+A4 | G4+B4 | E4+A4 |
         G4+B4  | A4+C#5 | F#4+C#5 | F#4+B4 | G4+B4 | G4+A4  | G4+B4 | F#4+A4 - .`,
     },
   ],

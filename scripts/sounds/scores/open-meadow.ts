@@ -31,7 +31,7 @@ export const OPEN_MEADOW: Score = {
     },
     {
       instrument: renderHarp,
-      gainDb: -2,
+      gainDb: -3,
       pan: -0.25,
       hasPedal: true,
       notation: `

@@ -11,7 +11,7 @@ export const STILL_WATER: Score = {
   barVelocities: [0.78, 0.76, 0.8, 0.76, 0.86, 0.88, 0.9, 0.88, 0.8, 0.8, 0.78, 0.7],
   rubatoDepth: 0.04,
   maxOnsetDelaySec: 0.02,
-  reverb: { decaySec: 4.2, wetDb: -7 },
+  reverb: { decaySec: 4.2, wetDb: -8.5 },
   parts: [
     {
       instrument: renderVibraphone,
@@ -24,7 +24,7 @@ export const STILL_WATER: Score = {
     },
     {
       instrument: renderHarp,
-      gainDb: -6,
+      gainDb: -5,
       pan: -0.35,
       hasPedal: true,
       notation: `
@@ -32,12 +32,12 @@ export const STILL_WATER: Score = {
         C4 G4 Bb4 Eb5 . C6 Bb5 Eb5 |
         Ab3 Eb4 C5 . . . G5 Eb5 | Bb3 F4 D5 . . . D5 Bb4  | G3 D4 . Bb4 . D5 . F5  |
         C4 G4 Eb5 . . . G5 Eb5 |
-        F3 C4 Ab4 . . . Eb5 C5  | Ab3 Eb4 . Ab4 . C5 . .  | Bb3 F4 Eb5 . . . D5 Bb4 |
+        F3 C4 Ab4 . . . Eb5 C5  | Ab3 Eb4 . C5 . Eb5 . .  | Bb3 F4 Eb5 . . . D5 Bb4 |
         Eb4 Bb4 Eb5 F5 Bb5 . . .`,
     },
     {
       instrument: renderPad,
-      gainDb: -14,
+      gainDb: -11,
       pan: 0.3,
       notation: `
         Eb4+C5 | Eb4+Bb4 | Eb4+C5 | Eb4+Bb4 | Eb4+C5 | F4+D5 | F4+D5 | G4+Eb5 |
@@ -45,7 +45,7 @@ export const STILL_WATER: Score = {
     },
     {
       instrument: renderPad,
-      gainDb: -15,
+      gainDb: -12,
       pan: -0.2,
       notation: `
         Ab3+G4 | G3+G4 | F3+Ab4 | C3+G4 | Ab3+G4 | Bb3+Bb4 | G3+Bb4 | C4+Bb4 |
