@@ -1,6 +1,8 @@
 import { z } from 'zod/v3';
 
-import { BUILT_IN_TRACKS } from '@/constants/built-in-tracks';
+import { BUILT_IN_TRACKS, DEFAULT_TRACK_IDS } from '@/constants/built-in-tracks';
+
+import type { SoundName } from './alarm';
 
 export const trackSchema = z.object({
   id: z.string().min(1),
@@ -28,6 +30,13 @@ export function isBuiltInTrack(trackId: string): boolean {
 export function findTrack(importedTracks: readonly Track[], trackId: string): Track | undefined {
   const hasTrackId = (track: Track): boolean => track.id === trackId;
   return builtInTracks.find(hasTrackId) ?? importedTracks.find(hasTrackId);
+}
+
+/** Returns the built-in track that plays when no entry of the list `soundName` is playable. */
+export function getDefaultTrack(soundName: SoundName): Track {
+  const track = findTrack([], DEFAULT_TRACK_IDS[soundName]);
+  if (!track) throw new Error(`BUILT_IN_TRACKS has no default for soundName=${soundName}`);
+  return track;
 }
 
 /** Returns `fileName` without its extension. A suffix such as the "2" of "Op. 9.2" is kept. */
