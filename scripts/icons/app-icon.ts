@@ -1,3 +1,6 @@
+import { SUNRISE_SCENE, type SunriseLayout } from '@/constants/sunrise-scene';
+
+import { drawHills, drawSky } from './scene';
 import { createSvg, type ViewBox } from './svg';
 
 /** The part of the drawing that a launcher shows: the central 72 dp of an adaptive icon. */
@@ -7,7 +10,12 @@ const LAYER_BOX: ViewBox = { x: -33, y: -33, width: 198, height: 198 };
 /** The silhouette plus the padding of a status bar icon. */
 const SILHOUETTE_BOX: ViewBox = { x: 18, y: 17, width: 96, height: 96 };
 
-const SUN = { x: 66, y: 84, radius: 22 };
+const LAYOUT: SunriseLayout = {
+  width: VISIBLE_BOX.width,
+  height: VISIBLE_BOX.height,
+  sun: { cx: 66, cy: 84, r: 22 },
+  hillsHeight: 46,
+};
 const RAY_INNER_RADIUS = 32;
 const RAYS = [
   { angleDeg: -69, outerRadius: 38 },
@@ -19,33 +27,22 @@ const RAYS = [
   { angleDeg: 69, outerRadius: 39 },
 ];
 
-const FAR_HILL_PATH =
-  'M-33 116C-18 118-8 113 2 103C20 84 38 88 58 100C84 118 102 112 132 87C143 78 154 75 165 76V165H-33Z';
-const NEAR_HILL_PATH =
-  'M-33 124C-15 125-4 119 10 115C30 111 46 121 66 119C86 117 102 104 122 108C138 111 150 116 165 113V165H-33Z';
 const HORIZON_PATH = 'M28 97C42 90 54 93 66 98S92 104 104 96';
 
-const SKY = `
-  <linearGradient id="sky" gradientUnits="userSpaceOnUse" x1="36" y1="0" x2="92" y2="152">
-    <stop offset="0" stop-color="#1E1B4B" /><stop offset="0.5" stop-color="#55306B" />
-    <stop offset="0.76" stop-color="#B0485A" /><stop offset="1" stop-color="#F59A52" />
-  </linearGradient>
-  <rect x="-33" y="-33" width="198" height="198" fill="url(#sky)" />`;
-
 function drawSun(color: string, rayWidth: number): string {
+  const { cx, cy, r } = LAYOUT.sun;
   const rays = RAYS.map(
     ({ angleDeg, outerRadius }) =>
       `<path d="M0 ${-RAY_INNER_RADIUS}V${-outerRadius}" transform="rotate(${angleDeg})" />`,
   );
-  return `<g transform="translate(${SUN.x} ${SUN.y})">
-    <circle r="${SUN.radius}" fill="${color}" />
+  return `<g transform="translate(${cx} ${cy})">
+    <circle r="${r}" fill="${color}" />
     <g stroke="${color}" stroke-width="${rayWidth}" stroke-linecap="round">${rays.join('')}</g>
   </g>`;
 }
 
-const LANDSCAPE = `${drawSun('#FFE3A8', 5)}
-  <path d="${FAR_HILL_PATH}" fill="#4A2450" />
-  <path d="${NEAR_HILL_PATH}" fill="#24173D" />`;
+const SKY = drawSky(LAYOUT);
+const LANDSCAPE = drawSun(SUNRISE_SCENE.sunColor, 5) + drawHills(LAYOUT);
 
 /** Android tints this by its alpha channel, so a transparent gap separates sun and horizon. */
 const SILHOUETTE = `
@@ -54,7 +51,8 @@ const SILHOUETTE = `
     <path d="${HORIZON_PATH}V132H28Z" stroke="black" stroke-width="15" />
   </mask>
   <g mask="url(#above-horizon)">${drawSun('white', 6.5)}</g>
-  <path d="${HORIZON_PATH}" fill="none" stroke="white" stroke-width="6.5" stroke-linecap="round" />`;
+  <path d="${HORIZON_PATH}" fill="none" stroke="white" stroke-width="6.5"
+    stroke-linecap="round" />`;
 
 export const ICON_SVG = createSvg(VISIBLE_BOX, SKY + LANDSCAPE);
 export const ADAPTIVE_BACKGROUND_SVG = createSvg(LAYER_BOX, SKY);
