@@ -18,8 +18,10 @@ export const DAYBREAK: Score = {
       gainDb: 0,
       pan: 0.1,
       notation: `
-        E6 E6 G6 E6 C6 - G5 - | A5 C6 F6 A6 F6 - . . | E6 E6 A6 E6 C6 - A5 -   | G5 C6 D6 G6 D6 - . . |
-        E6 E6 G6 E6 C7 - G6 - | A6 A6 C7 A6 F6 - . . | D6 F6 A6 F6 G6 F6 E6 D6 | E6 G6 E6 D6 C6 - . .`,
+        E6 E6 G6 E6 C6 - G5 - | A5 C6 F6 A6 F6 - . . |
+        E6 E6 A6 E6 C6 - A5 - | G5 C6 D6 G6 D6 - . . |
+        E6 E6 G6 E6 C7 - G6 - | A6 A6 C7 A6 F6 - . . |
+        D6 F6 A6 F6 G6 F6 E6 D6 | E6 G6 E6 D6 C6 - . .`,
     },
     {
       instrument: renderMarimba,
@@ -40,8 +42,10 @@ export const DAYBREAK: Score = {
       gainDb: -3,
       pan: 0,
       notation: `
-        C5 C5 C5 C5 C5 C5 C5 C5 | C5 C5 C5 C5 C5 - . . | C5 C5 C5 C5 C5 C5 C5 C5 | C5 C5 C5 C5 C5 - . . |
-        C5 C5 C5 C5 C5 C5 C5 C5 | C5 C5 C5 C5 C5 - . . | C5 C5 C5 C5 C5 C5 C5 C5 | C5 C5 C5 C5 C5 - . .`,
+        C5 C5 C5 C5 C5 C5 C5 C5 | C5 C5 C5 C5 C5 - . . |
+        C5 C5 C5 C5 C5 C5 C5 C5 | C5 C5 C5 C5 C5 - . . |
+        C5 C5 C5 C5 C5 C5 C5 C5 | C5 C5 C5 C5 C5 - . . |
+        C5 C5 C5 C5 C5 C5 C5 C5 | C5 C5 C5 C5 C5 - . .`,
     },
   ],
 };
