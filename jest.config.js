@@ -6,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   '@?expo',
   '@notifee',
-  '@nkzw',
   '@shopify/flash-list',
   'reanimated-color-picker',
   'standard-navigation',

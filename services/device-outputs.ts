@@ -19,7 +19,7 @@ export function createDeviceOutputs(ports: Ports): DeviceOutputs {
   /** With an undefined `initialValue`, the first value is always sent. */
   function createSetter<Value>(
     name: string,
-    initialValue: Value | undefined,
+    initialValue: NoInfer<Value> | undefined,
     send: (value: Value) => Promise<void>,
   ): OutputSetter<Value> {
     let sentValue = initialValue;
@@ -49,11 +49,7 @@ export function createDeviceOutputs(ports: Ports): DeviceOutputs {
 
   const { screen } = ports;
   // A crashed process can leave the alarm volume raised, so its initial value is unknown.
-  const alarmStream = createSetter<boolean>(
-    'alarmStream',
-    undefined,
-    ports.alarmStream.setAcquired,
-  );
+  const alarmStream = createSetter('alarmStream', undefined, ports.alarmStream.setAcquired);
   const vibration = createSetter('vibration', false, ports.vibration.setVibrating);
   const torch = createSetter('torch', false, ports.torch.setOn);
   const volumeKeys = createSetter('volumeKeys', false, ports.volumeKeys.setCaptured);
