@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import type { BatteryStatus } from '@/domain/battery-guard';
 import { MINUTE_MS } from '@/domain/durations';
@@ -27,5 +28,8 @@ export function useBatteryStatus(): BatteryStatus | undefined {
 /** Returns a function that reads the device again, for use after a permission prompt. */
 export function useDeviceRefresh(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: DEVICE_QUERY_KEY });
+  return useCallback(
+    () => queryClient.invalidateQueries({ queryKey: DEVICE_QUERY_KEY }),
+    [queryClient],
+  );
 }

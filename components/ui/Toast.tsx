@@ -18,42 +18,61 @@ import { useStyles, type Theme } from '@/hooks/use-theme';
 const DEFAULT_DURATION_MS = 4000;
 /** Clears the list's add button and the editor's Save button. */
 const DEFAULT_BOTTOM_OFFSET = 96;
+/** A toast outlasts its action by this long, so that a double tap cannot reach what is below. */
+const DOUBLE_TAP_GUARD_MS = 500;
 
 interface ToastOptions {
   message: string;
   action?: Action;
   durationMs?: number;
-  /** Called once, when the toast times out, is replaced, or after its action has run. */
+  /** Called once, when the toast is removed. */
   onHide?: (wasActionPressed: boolean) => void;
 }
 
+interface ActiveToast extends ToastOptions {
+  id: number;
+  timeoutId?: ReturnType<typeof setTimeout>;
+  wasActionPressed: boolean;
+}
+
 interface ToastControls {
-  /** Replaces the current toast, if there is one. */
+  /** Replaces the toast that has no action. A toast with an action stays for its full duration. */
   showToast: (toast: ToastOptions) => void;
 }
 
-/** Holds one toast at a time outside React state, so that batching cannot skip an `onHide`. */
-function createToastController(onChange: (toast: ToastOptions | null) => void) {
-  let current: { toast: ToastOptions; timeoutId: ReturnType<typeof setTimeout> } | null = null;
+/** Holds the toasts outside React state, so that batching cannot skip an `onHide`. */
+function createToastController(onChange: (toasts: ActiveToast[]) => void) {
+  let toasts: ActiveToast[] = [];
+  let nextId = 0;
 
-  function hideToast(wasActionPressed = false): void {
-    if (!current) return;
-    const { toast, timeoutId } = current;
-    current = null;
-    clearTimeout(timeoutId);
-    onChange(null);
-    if (wasActionPressed) toast.action?.onPress();
-    toast.onHide?.(wasActionPressed);
+  function hideToast(toast: ActiveToast): void {
+    clearTimeout(toast.timeoutId);
+    toasts = toasts.filter((other) => other !== toast);
+    onChange(toasts);
+    toast.onHide?.(toast.wasActionPressed);
   }
 
-  function showToast(toast: ToastOptions): void {
-    hideToast();
-    const timeoutId = setTimeout(() => hideToast(), toast.durationMs ?? DEFAULT_DURATION_MS);
-    current = { toast, timeoutId };
-    onChange(toast);
+  function scheduleHide(toast: ActiveToast, delayMs: number): void {
+    clearTimeout(toast.timeoutId);
+    toast.timeoutId = setTimeout(() => hideToast(toast), delayMs);
   }
 
-  return { showToast, hideToast };
+  function showToast(options: ToastOptions): void {
+    toasts.filter(({ action }) => !action).forEach(hideToast);
+    const toast = { ...options, id: nextId++, wasActionPressed: false };
+    scheduleHide(toast, options.durationMs ?? DEFAULT_DURATION_MS);
+    toasts = [toast, ...toasts];
+    onChange(toasts);
+  }
+
+  function runAction(toast: ActiveToast): void {
+    if (toast.wasActionPressed || !toasts.includes(toast)) return;
+    toast.wasActionPressed = true;
+    scheduleHide(toast, DOUBLE_TAP_GUARD_MS);
+    toast.action?.onPress();
+  }
+
+  return { showToast, runAction, hideAllToasts: () => toasts.forEach(hideToast) };
 }
 
 const ToastContext = createContext<ToastControls | null>(null);
@@ -71,10 +90,10 @@ export function ToastProvider({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
-  const [toast, setToast] = useState<ToastOptions | null>(null);
-  const [controller] = useState(() => createToastController(setToast));
+  const [toasts, setToasts] = useState<ActiveToast[]>([]);
+  const [controller] = useState(() => createToastController(setToasts));
 
-  useEffect(() => () => controller.hideToast(), [controller]);
+  useEffect(() => controller.hideAllToasts, [controller]);
 
   return (
     <ToastContext value={controller}>
@@ -86,20 +105,21 @@ export function ToastProvider({
         collapsable={false}
         style={[styles.region, { bottom: insets.bottom + bottomOffset }]}
       >
-        {toast && !isCovered && (
-          <View style={styles.toast}>
-            <Text color="inverseOnSurface" style={styles.message}>
-              {toast.message}
-            </Text>
-            {toast.action && (
-              <InlineAction
-                label={toast.action.label}
-                color="inversePrimary"
-                onPress={() => controller.hideToast(true)}
-              />
-            )}
-          </View>
-        )}
+        {!isCovered &&
+          toasts.map((toast) => (
+            <View key={toast.id} style={styles.toast}>
+              <Text color="inverseOnSurface" style={styles.message}>
+                {toast.message}
+              </Text>
+              {toast.action && (
+                <InlineAction
+                  label={toast.action.label}
+                  color="inversePrimary"
+                  onPress={() => controller.runAction(toast)}
+                />
+              )}
+            </View>
+          ))}
       </View>
     </ToastContext>
   );
@@ -113,7 +133,7 @@ export function useToast(): ToastControls {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    region: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+    region: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, gap: SPACING.xs },
     toast: {
       flexDirection: 'row',
       alignItems: 'center',
