@@ -1,7 +1,6 @@
 import { restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { OrientationLock, lockAsync, unlockAsync } from 'expo-screen-orientation';
-import { AppState } from 'react-native';
 
 import { alarmRuntime } from '@/modules/alarm-runtime';
 import type { ScreenPort } from '@/services/ports';
@@ -10,30 +9,10 @@ const KEEP_AWAKE_TAG = 'wake-up';
 
 export function createScreenAdapter(): ScreenPort {
   return {
-    setBrightness: createWindowSetter<number | null>(null, applyBrightness),
-    setKeptAwake: createWindowSetter<boolean>(false, applyKeptAwake),
-    setPortraitLocked: createWindowSetter<boolean>(false, applyPortraitLock),
+    setBrightness: applyBrightness,
+    setKeptAwake: applyKeptAwake,
+    setPortraitLocked: applyPortraitLock,
     setShownOverLockScreen: (isShown) => alarmRuntime.setShownOverLockScreen(isShown),
-  };
-}
-
-/**
- * Wraps `applyValue` for a setting that belongs to one activity. A new activity starts with
- * `defaultValue`, so any other value is applied again whenever the app becomes active.
- */
-function createWindowSetter<Value>(
-  defaultValue: Value,
-  applyValue: (value: Value) => Promise<void>,
-): (value: Value) => Promise<void> {
-  let currentValue = defaultValue;
-  AppState.addEventListener('change', async (state) => {
-    if (state === 'active' && currentValue !== defaultValue) await applyValue(currentValue);
-  });
-  return async (value) => {
-    // A background process has no activity, and nothing to restore.
-    if (value === defaultValue && currentValue === defaultValue) return;
-    currentValue = value;
-    await applyValue(value);
   };
 }
 

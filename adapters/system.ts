@@ -9,6 +9,6 @@ export function createSystemAdapter(): SystemPort {
     createUuid: () => randomUUID(),
     getAppVersion: () => Constants.expoConfig?.version ?? '',
     is24HourFormat: () => alarmRuntime.is24HourFormat(),
-    logError: (operation, error) => console.error(`${operation} failed:`, error),
+    logError: (operation, error) => console.error(`Cannot ${operation}:`, error),
   };
 }

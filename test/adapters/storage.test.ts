@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createStorageAdapter } from '@/adapters/storage';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+const storage = createStorageAdapter();
+
+it('reads what it wrote, and null for an unknown key', async () => {
+  await storage.setItem('alarms', '[]');
+
+  expect([await storage.getItem('alarms'), await storage.getItem('other')]).toEqual(['[]', null]);
+});
+
+it('rejects a failed read instead of reporting an empty store', async () => {
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Database locked'));
+
+  await expect(storage.getItem('alarms')).rejects.toThrow('Database locked');
+});
+
+it('rejects a failed write', async () => {
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+
+  await expect(storage.setItem('alarms', '[]')).rejects.toThrow('Disk full');
+});
