@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
@@ -9,28 +9,34 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 
 interface EmptyStateProps {
+  /** Scrolls with the content, above it. */
+  header?: ReactNode;
   title: string;
   message: string;
   action: Action & { icon?: IconName };
 }
 
 /** Fills its parent with a message and the next step, for empty and error states. */
-export function EmptyState({ title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ header, title, message, action }: EmptyStateProps): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <SunriseScene variant="round" />
-      <Text role="heading" aria-level={2} variant="title" style={styles.title}>
-        {title}
-      </Text>
-      <Text color="onSurfaceVariant" style={styles.message}>
-        {message}
-      </Text>
-      <Button size="large" {...action} style={styles.button} />
+    <ScrollView contentContainerStyle={styles.scrollContent}>
+      {header}
+      <View style={styles.content}>
+        <SunriseScene variant="round" />
+        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant" style={styles.message}>
+          {message}
+        </Text>
+        <Button size="large" {...action} style={styles.button} />
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',

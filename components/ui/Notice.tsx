@@ -21,6 +21,8 @@ interface NoticeProps {
   title: string;
   message?: string;
   action?: Action;
+  /** Shown before `action`, and only with it. */
+  secondaryAction?: Action;
 }
 
 export function Notice({
@@ -29,6 +31,7 @@ export function Notice({
   title,
   message,
   action,
+  secondaryAction,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -52,7 +55,12 @@ export function Notice({
           )}
         </View>
       </View>
-      {action && <InlineAction {...action} color={content} />}
+      {action && (
+        <View style={styles.actions}>
+          {secondaryAction && <InlineAction {...secondaryAction} color={content} />}
+          <InlineAction {...action} color={content} />
+        </View>
+      )}
     </View>
   );
 }
@@ -75,4 +83,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   labels: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
 });

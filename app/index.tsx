@@ -1,0 +1,1 @@
+export { AlarmListScreen as default } from '@/components/alarm-list/AlarmListScreen';

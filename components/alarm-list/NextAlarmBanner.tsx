@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PRE_ACTION_BADGES } from '@/components/alarm-list/alarm-list-items';
+import { SunriseScene } from '@/components/ui/SunriseScene';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
+import { SUNRISE_LAYOUTS, SUNRISE_SCENE } from '@/constants/sunrise-scene';
+import { PRE_ACTION_NAMES } from '@/domain/alarm';
+import { getPreActionLeadMs } from '@/domain/alarm-schedule';
+import { MINUTE_MS } from '@/domain/durations';
+import { formatCountdown, formatDate, formatTime } from '@/domain/format';
+import type { TimeContext } from '@/domain/local-time';
+import type { UpcomingRing } from '@/domain/upcoming-rings';
+
+interface NextAlarmBannerProps {
+  ring: UpcomingRing | undefined;
+  time: TimeContext;
+  use24h: boolean;
+}
+
+/** Returns "Wednesday 07:00", followed by the start of the first pre-action while that is ahead. */
+function describeRing(ring: UpcomingRing, time: TimeContext, use24h: boolean): string {
+  const { alarm, atMs, snoozeCount } = ring;
+  const dayAndTime = `${formatDate(atMs, time, 'weekday')} ${formatTime(atMs, time, use24h)}`;
+  if (snoozeCount > 0) return `${dayAndTime} · snoozed`;
+
+  const leadMs = getPreActionLeadMs(alarm);
+  const firstName = PRE_ACTION_NAMES.find(
+    (name) => alarm[name].enabled && alarm[name].intervalMin * MINUTE_MS === leadMs,
+  );
+  if (!firstName || atMs - leadMs <= time.nowMs) return dayAndTime;
+  const start = `${PRE_ACTION_BADGES[firstName].noun} from ${formatTime(atMs - leadMs, time, use24h)}`;
+  // No-break spaces make a narrow screen wrap between the two parts.
+  return `${dayAndTime} · ${start.replaceAll(' ', '\u00A0')}`;
+}
+
+/** The banner stays when every alarm is off, so that a switch does not move under the finger. */
+export function NextAlarmBanner({ ring, time, use24h }: NextAlarmBannerProps): ReactElement {
+  return (
+    <View accessible style={styles.banner}>
+      <SunriseScene variant="banner" />
+      <Text style={styles.detail}>{ring ? 'Next alarm in' : 'All alarms are off'}</Text>
+      <Text variant="time" isTabular style={styles.headline}>
+        {ring ? formatCountdown(ring.atMs - time.nowMs) : 'No alarm set'}
+      </Text>
+      <Text style={styles.detail}>
+        {ring ? describeRing(ring, time, use24h) : 'Switch one on, or add another'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: SUNRISE_LAYOUTS.banner.height,
+    marginBottom: 6,
+    paddingTop: 18,
+    paddingHorizontal: 22,
+    // Keeps wrapped text above the sun and the hills.
+    paddingBottom: 2 * SPACING.xxl,
+  },
+  headline: { fontSize: 38, color: SUNRISE_SCENE.textColor },
+  detail: { fontSize: 15, color: SUNRISE_SCENE.textColor },
+});
