@@ -6,7 +6,6 @@ const config = getDefaultConfig(__dirname);
 // The app's source and node_modules are in the repository root, outside this project.
 config.watchFolders = [path.dirname(__dirname)];
 
-// The built-in tracks are Ogg Vorbis, which Metro does not list as an asset type.
 config.resolver.assetExts.push('ogg');
 
 module.exports = config;

@@ -1,8 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../find-chromium';
 import {
   ADAPTIVE_BACKGROUND_SVG,
   ADAPTIVE_FOREGROUND_SVG,
@@ -27,8 +27,7 @@ const IMAGES = [
 ];
 
 async function generateIcons(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage({ viewport: { width: 1100, height: 1100 } });
     for (const { fileName, svg, widthPx } of IMAGES) {

@@ -1,0 +1,46 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import type {} from '@/dev/simulator/create-simulator';
+
+/** A Tuesday evening. The clock is paused there when a test starts. */
+const INITIAL_TIME = '2027-01-12T23:00';
+
+export interface PreviewOptions {
+  fontScale: number;
+  /** If set, each state of the catalogue is photographed instead of checked. */
+  screenshotDirectory: string | null;
+}
+
+/** Starts the app anew at `path`. Its data and the simulated device's settings are kept. */
+export async function openApp(page: Page, path = '/'): Promise<void> {
+  await page.goto(path);
+  await page.waitForFunction(() => window.simulator !== undefined);
+}
+
+/** `page` shows the empty alarm list. A console error or warning fails the test. */
+export const test = baseTest.extend<PreviewOptions>({
+  fontScale: [1, { option: true }],
+  screenshotDirectory: [null, { option: true }],
+
+  page: async ({ page, fontScale }, runTest) => {
+    const consoleProblems: string[] = [];
+    page.on('pageerror', (error) => consoleProblems.push(error.message));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type())) consoleProblems.push(message.text());
+    });
+
+    await openApp(page);
+    await page.evaluate(async (time) => {
+      window.simulator.setSpeed(0);
+      await window.simulator.setTime(time);
+    }, INITIAL_TIME);
+    if (fontScale !== 1) {
+      await page.evaluate((scale) => window.simulator.setFontScale(scale), fontScale);
+      await openApp(page);
+    }
+
+    await runTest(page);
+
+    expect(consoleProblems, 'console errors and warnings').toEqual([]);
+  },
+});
