@@ -22,7 +22,9 @@ interface SectionProps {
   toggle?: Omit<SwitchProps, 'label'>;
   isInitiallyOpen?: boolean;
   /** Mounted only while the section is open. */
-  children: ReactNode;
+  children?: ReactNode;
+  /** Makes the header lead to another screen instead of opening the section. */
+  onNavigate?: () => void;
 }
 
 export function Section({
@@ -32,17 +34,19 @@ export function Section({
   toggle,
   isInitiallyOpen = false,
   children,
+  onNavigate,
 }: SectionProps): ReactElement {
   const styles = useStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const expansionIcon = isOpen ? 'chevron-up' : 'chevron-down';
   return (
     <Card>
       <View style={styles.header}>
         <Touchable
           aria-label={`${title}, ${summary}`}
-          aria-expanded={isOpen}
-          onPress={() => setIsOpen(!isOpen)}
+          aria-expanded={onNavigate ? undefined : isOpen}
+          onPress={onNavigate ?? (() => setIsOpen(!isOpen))}
           style={styles.headerButton}
         >
           {width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON && (
@@ -57,7 +61,7 @@ export function Section({
             </Text>
           </View>
           <Icon
-            name={isOpen ? 'chevron-up' : 'chevron-down'}
+            name={onNavigate ? 'chevron-right' : expansionIcon}
             size={CHEVRON_SIZE}
             color="onSurfaceVariant"
           />
