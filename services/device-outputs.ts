@@ -49,7 +49,10 @@ export function createDeviceOutputs(ports: Ports): DeviceOutputs {
 
   const { screen } = ports;
   // A crashed process can leave the alarm volume raised, so its initial value is unknown.
-  const alarmStream = createSetter('alarmStream', undefined, ports.alarmStream.setAcquired);
+  // Each new sound acquires again, in case the sleeper turned the previous one down.
+  const alarmStream = createSetter<string | null>('alarmStream', undefined, (soundId) =>
+    ports.alarmStream.setAcquired(soundId !== null),
+  );
   const vibration = createSetter('vibration', false, ports.vibration.setVibrating);
   const torch = createSetter('torch', false, ports.torch.setOn);
   const volumeKeys = createSetter('volumeKeys', false, ports.volumeKeys.setCaptured);
@@ -60,7 +63,7 @@ export function createDeviceOutputs(ports: Ports): DeviceOutputs {
 
   return {
     apply: (output) => {
-      alarmStream.set(output.sound !== null);
+      alarmStream.set(output.sound?.id ?? null);
       vibration.set(output.isVibrating);
       torch.set(output.isTorchOn);
       volumeKeys.set(output.areVolumeKeysCaptured);

@@ -94,8 +94,8 @@ export interface AudioPort {
 /** Audio focus and the system's alarm volume. */
 export interface AlarmStreamPort {
   /**
-   * True takes audio focus and raises the alarm stream to its maximum. False abandons the focus
-   * and restores the previous volume, also one that an earlier process left raised.
+   * True takes audio focus and raises the alarm stream to its maximum, on every call. False
+   * abandons the focus and restores the previous volume, also one that a dead process left raised.
    */
   setAcquired(isAcquired: boolean): Promise<void>;
 }
