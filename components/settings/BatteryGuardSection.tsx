@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { formatPercent } from '@/components/alarm-config/config-text';
 import { useEditableSettings } from '@/components/settings/use-editable-settings';
 import { Section } from '@/components/ui/Section';
 import { SliderRow } from '@/components/ui/SliderRow';
 import { Text } from '@/components/ui/Text';
 import { BATTERY_THRESHOLD_RANGE } from '@/domain/limits';
-
-const formatPercent = (value: number): string => `${value}\u00A0%`;
 
 export function BatteryGuardSection(): ReactElement {
   const { settings, updateSettings } = useEditableSettings();
