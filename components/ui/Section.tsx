@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Switch, type SwitchProps } from '@/components/ui/Switch';
@@ -18,6 +19,8 @@ interface SectionProps {
   icon: IconName;
   title: string;
   summary: string;
+  /** The label of an error badge beside the title. */
+  warning?: string;
   /** Adds a switch to the header, with `title` as its accessible name. */
   toggle?: Omit<SwitchProps, 'label'>;
   isInitiallyOpen?: boolean;
@@ -31,6 +34,7 @@ export function Section({
   icon,
   title,
   summary,
+  warning,
   toggle,
   isInitiallyOpen = false,
   children,
@@ -44,7 +48,7 @@ export function Section({
     <Card>
       <View style={styles.header}>
         <Touchable
-          aria-label={`${title}, ${summary}`}
+          aria-label={[title, summary, warning].filter(Boolean).join(', ')}
           aria-expanded={onNavigate ? undefined : isOpen}
           onPress={onNavigate ?? (() => setIsOpen(!isOpen))}
           style={styles.headerButton}
@@ -55,7 +59,12 @@ export function Section({
             </View>
           )}
           <View style={[styles.labels, toggle && styles.labelsBesideSwitch]}>
-            <Text weight="medium">{title}</Text>
+            <View style={styles.titleRow}>
+              <Text weight="medium" style={styles.title}>
+                {title}
+              </Text>
+              {warning !== undefined && <Badge label={warning} tone="error" />}
+            </View>
             <Text variant="bodySmall" color="onSurfaceVariant">
               {summary}
             </Text>
@@ -97,6 +106,13 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.primaryContainer,
     },
     labels: { flex: 1 },
+    titleRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: SPACING.sm,
+    },
+    title: { maxWidth: '100%' },
     labelsBesideSwitch: { marginRight: SWITCH_WIDTH + SPACING.xs },
     switch: { position: 'absolute', right: SPACING.lg + CHEVRON_SIZE + SPACING.md },
     content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },

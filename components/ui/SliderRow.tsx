@@ -37,6 +37,8 @@ interface SliderRowProps {
   onChange: (value: number) => void;
   /** Called with the final value of a drag, tap, key press or accessibility action. */
   onCommit?: (value: number) => void;
+  /** Replaces the filled track, for example with a color scale. */
+  track?: ReactElement;
 }
 
 export function SliderRow({
@@ -46,6 +48,7 @@ export function SliderRow({
   formatValue,
   onChange,
   onCommit,
+  track,
 }: SliderRowProps): ReactElement {
   const styles = useStyles(createStyles);
   const [rowWidth, setRowWidth] = useState(0);
@@ -118,9 +121,11 @@ export function SliderRow({
           </Text>
         </View>
         <View style={styles.trackArea}>
-          <View style={styles.track}>
-            <View style={[styles.fill, { width: thumbOffset }]} />
-          </View>
+          {track ?? (
+            <View style={styles.track}>
+              <View style={[styles.fill, { width: thumbOffset }]} />
+            </View>
+          )}
           <View style={styles.thumbRange}>
             <View style={[styles.thumb, isPressed && styles.pressedThumb, { left: thumbOffset }]} />
           </View>

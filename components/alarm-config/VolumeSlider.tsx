@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { SliderRow } from '@/components/ui/SliderRow';
+import { VOLUME_RANGE } from '@/domain/limits';
+
+import { formatPercent } from './config-text';
+
+interface VolumeSliderProps {
+  label: string;
+  value: number;
+  onChange: (volume: number) => void;
+}
+
+export function VolumeSlider(props: VolumeSliderProps): ReactElement {
+  return <SliderRow {...props} range={VOLUME_RANGE} formatValue={formatPercent} />;
+}
