@@ -20,7 +20,7 @@ import {
   simulateReturnToApp,
 } from './browser-ports';
 import { startClockDriver } from './clock-driver';
-import { restoreDeviceState, saveDeviceState } from './device-state';
+import { clearStoredState, restoreDeviceState, saveDeviceState } from './device-state';
 import { applyFontScale, setFontScale } from './font-scale';
 import { createSampleData, type SampleData } from './sample-data';
 
@@ -128,7 +128,7 @@ export async function createSimulator(): Promise<Simulator> {
     reboot: () => location.replace('/'),
     reset: async () => {
       operatingSystem.killProcess();
-      window.onpagehide = () => localStorage.clear();
+      window.onpagehide = clearStoredState;
       await deleteAllMediaFiles();
       location.replace('/');
     },

@@ -6,7 +6,7 @@ import type { FakePorts } from '@/test/fakes/ports';
 
 import type { ClockDriver } from './clock-driver';
 
-const STORAGE_KEY = 'simulator/device';
+const STORAGE_KEY = 'dawnsong.simulator.device';
 
 interface DeviceState {
   nowMs: number;
@@ -51,4 +51,11 @@ export function restoreDeviceState(fakes: FakePorts, clockDriver: ClockDriver): 
   fakes.storage.isReadFailing = state.isReadFailing;
   fakes.storage.isWriteFailing = state.isWriteFailing;
   fakes.scheduler.isFailing = state.isSchedulingFailing;
+}
+
+/** Removes the app's and the simulator's keys. Other projects share the origin localhost:8081. */
+export function clearStoredState(): void {
+  for (const key of Object.keys(localStorage)) {
+    if (key.startsWith('dawnsong.')) localStorage.removeItem(key);
+  }
 }

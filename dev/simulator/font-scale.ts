@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
-const STORAGE_KEY = 'simulator/font-scale';
+const STORAGE_KEY = 'dawnsong.simulator.font-scale';
 
 interface ForwardRefComponent {
   render(props: TextProps, ref: unknown): ReactNode;

@@ -29,6 +29,9 @@ export const test = baseTest.extend<PreviewOptions>({
       if (['error', 'warning'].includes(message.type())) consoleProblems.push(message.text());
     });
 
+    // Against `npm run dev`, an edit during the run would otherwise refresh the page.
+    await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
+
     await openApp(page);
     await page.evaluate(async (time) => {
       window.simulator.setSpeed(0);
