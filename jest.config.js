@@ -24,12 +24,19 @@ const nodeProject = {
 const androidProject = {
   displayName: 'android',
   preset: 'jest-expo/android',
-  testMatch: ['<rootDir>/test/(adapters|screens)/**/*.test.ts?(x)'],
+  testMatch: ['<rootDir>/test/adapters/**/*.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   moduleNameMapper,
   modulePathIgnorePatterns,
 };
 
+const screensProject = {
+  ...androidProject,
+  displayName: 'screens',
+  testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
+};
+
 // The timeout covers the first screen test, which transforms React Native on a cold cache.
-module.exports = { projects: [nodeProject, androidProject], testTimeout: 180_000 };
+module.exports = { projects: [nodeProject, androidProject, screensProject], testTimeout: 180_000 };

@@ -1,23 +1,8 @@
-import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SplashScreen } from 'expo-router';
 
-import { FONT_SOURCES } from '@/components/ui/fonts';
-import { ToastProvider } from '@/components/ui/Toast';
-import { useSettings } from '@/hooks/use-snapshot';
-import { ThemeProvider } from '@/hooks/use-theme';
+export { RootLayout as default } from '@/components/root/RootLayout';
 
-export default function RootLayout(): ReactElement {
-  useFonts(FONT_SOURCES);
-  const { themeMode } = useSettings();
-  return (
-    <GestureHandlerRootView>
-      <ThemeProvider themeMode={themeMode}>
-        <ToastProvider>
-          <Stack screenOptions={{ headerShown: false }} />
-        </ToastProvider>
-      </ThemeProvider>
-    </GestureHandlerRootView>
-  );
-}
+/** A deep link opens above the list, so that Back leads there. */
+export const unstable_settings = { anchor: 'index' };
+
+void SplashScreen.preventAutoHideAsync();

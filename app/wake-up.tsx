@@ -1,0 +1,1 @@
+export { WakeUpScreen as default } from '@/components/wake-up/WakeUpScreen';
