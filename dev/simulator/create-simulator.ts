@@ -6,6 +6,7 @@ import { createFakeClock } from '@/test/fakes/clock';
 import { createFakeOperatingSystem } from '@/test/fakes/operating-system';
 import { createFakePorts, type FakePorts } from '@/test/fakes/ports';
 
+import { installAccessibilityFocus } from './accessibility-focus';
 import { createBrowserAudio, type Playback } from './browser-audio';
 import {
   createBrowserMediaFiles,
@@ -62,6 +63,7 @@ declare global {
 export async function createSimulator(): Promise<Simulator> {
   await startMediaWorker();
   applyFontScale();
+  installAccessibilityFocus();
 
   const clock = createFakeClock(Date.now(), new Intl.DateTimeFormat().resolvedOptions().timeZone);
   const fakes = createFakePorts(clock);
