@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, Line } from 'react-native-svg';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TARGET_SIZE, RADII } from '@/constants/spacing';
+import { useStyles, useTheme, type Theme } from '@/hooks/use-theme';
+
+import {
+  computeDialPoint,
+  computeDialValue,
+  DIAL_CENTER,
+  DIAL_SIZE,
+  isOnInnerRing,
+  listDialValues,
+  type DialScale,
+} from './dial-geometry';
+
+const KNOB_RADIUS = 20;
+/** Twelve targets of 48 dp do not fit on the inner ring. Keyboard entry is the alternative. */
+const INNER_TARGET_SIZE = 36;
+/** Below the 8 dp at which Android's ScrollView would take a vertical drag. */
+const DRAG_SLOP = 7;
+
+interface TimeDialProps {
+  scale: DialScale;
+  value: number;
+  /** Called with each new value, also during a drag. */
+  onChange: (value: number) => void;
+  /** Called after `onChange`, when the finger lifts. */
+  onCommit: () => void;
+}
+
+/** A tap selects a number, and a drag also reaches the minutes between the numbers. */
+export function TimeDial({ scale, value, onChange, onCommit }: TimeDialProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const dialValues = listDialValues(scale);
+  const knob = computeDialPoint(scale, value);
+  const isHour = scale.field === 'hour';
+
+  const pan = Gesture.Pan()
+    .withTestId('time-dial')
+    .runOnJS(true)
+    .minDistance(DRAG_SLOP)
+    .onUpdate((point) => onChange(computeDialValue(scale, point)))
+    .onEnd((point, isCompleted) => {
+      if (!isCompleted) return;
+      onChange(computeDialValue(scale, point));
+      onCommit();
+    });
+
+  return (
+    <GestureDetector gesture={pan}>
+      <View role="group" aria-label={isHour ? 'Hours' : 'Minutes'} style={styles.dial}>
+        <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
+          <Line
+            x1={DIAL_CENTER}
+            y1={DIAL_CENTER}
+            x2={knob.x}
+            y2={knob.y}
+            stroke={colors.primary}
+            strokeWidth={2}
+          />
+          <Circle cx={DIAL_CENTER} cy={DIAL_CENTER} r={4} fill={colors.primary} />
+          <Circle cx={knob.x} cy={knob.y} r={KNOB_RADIUS} fill={colors.primary} />
+          {!dialValues.includes(value) && (
+            <Circle cx={knob.x} cy={knob.y} r={3} fill={colors.onPrimary} />
+          )}
+        </Svg>
+        {dialValues.map((dialValue) => {
+          const { x, y } = computeDialPoint(scale, dialValue);
+          const isInner = isOnInnerRing(scale, dialValue);
+          const size = isInner ? INNER_TARGET_SIZE : MIN_TARGET_SIZE;
+          const isOnKnob = Math.hypot(x - knob.x, y - knob.y) < KNOB_RADIUS;
+          const restingColor = isInner ? 'onSurfaceVariant' : 'onSurface';
+          return (
+            <Touchable
+              key={`${scale.field}${dialValue}`}
+              aria-label={`${dialValue} ${isHour ? 'o’clock' : 'minutes'}`}
+              onPress={() => {
+                onChange(dialValue);
+                onCommit();
+              }}
+              style={[
+                styles.number,
+                { left: x - size / 2, top: y - size / 2, minWidth: size, minHeight: size },
+              ]}
+            >
+              <Text
+                variant={isInner ? 'bodySmall' : 'body'}
+                weight={isOnKnob ? 'semibold' : 'regular'}
+                color={isOnKnob ? 'onPrimary' : restingColor}
+                maxFontSizeMultiplier={1.3}
+              >
+                {isHour && dialValue > 0 ? dialValue : String(dialValue).padStart(2, '0')}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    dial: {
+      alignSelf: 'center',
+      borderRadius: RADII.pill,
+      backgroundColor: colors.surfaceContainerHigh,
+    },
+    number: { position: 'absolute', alignItems: 'center' },
+  });
