@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { useAlarmActions } from '@/components/alarm-actions/use-alarm-actions';
 import {
@@ -41,7 +42,20 @@ export const AlarmCard = memo(function AlarmCard({
   const isSwitchOn =
     isPending && variables.alarmId === alarm.id ? variables.enabled : alarm.enabled;
 
+  const swipeOffsetX = useSharedValue(0);
+  /** A release that ends a swipe, or a tap on a card that is sliding out, is not a press. */
+  const isSwiping = (): boolean => swipeOffsetX.get() < 0;
+
+  function handleSwitchChange(enabled: boolean): void {
+    if (!isSwiping()) mutate({ alarmId: alarm.id, enabled });
+  }
+
+  function handleEditPress(): void {
+    if (!isSwiping()) editAlarm(alarm.id);
+  }
+
   function handlePress(): void {
+    if (isSwiping()) return;
     if (snoozedOccurrenceId === null) editAlarm(alarm.id);
     else openRing(snoozedOccurrenceId);
   }
@@ -53,7 +67,7 @@ export const AlarmCard = memo(function AlarmCard({
 
   return (
     <View style={styles.cell}>
-      <SwipeToDelete itemId={alarm.id} onDelete={deleteAlarm}>
+      <SwipeToDelete itemId={alarm.id} offsetX={swipeOffsetX} onDelete={deleteAlarm}>
         <Card>
           <View style={styles.body}>
             <Touchable
@@ -71,7 +85,7 @@ export const AlarmCard = memo(function AlarmCard({
               <Switch
                 label={`Alarm ${formatAlarmName(alarm, use24h)}`}
                 value={isSwitchOn}
-                onChange={(enabled) => mutate({ alarmId: alarm.id, enabled })}
+                onChange={handleSwitchChange}
               />
             </View>
           </View>
@@ -80,12 +94,7 @@ export const AlarmCard = memo(function AlarmCard({
               <Divider />
               <View style={styles.snoozeActions}>
                 <Button variant="text" size="small" label="Show countdown" onPress={handlePress} />
-                <Button
-                  variant="text"
-                  size="small"
-                  label="Edit alarm"
-                  onPress={() => editAlarm(alarm.id)}
-                />
+                <Button variant="text" size="small" label="Edit alarm" onPress={handleEditPress} />
               </View>
             </>
           )}

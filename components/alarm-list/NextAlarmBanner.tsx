@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PRE_ACTION_BADGES } from '@/components/alarm-list/alarm-list-items';
 import { SunriseScene } from '@/components/ui/SunriseScene';
@@ -12,6 +12,9 @@ import { MINUTE_MS } from '@/domain/durations';
 import { formatCountdown, formatDate, formatTime } from '@/domain/format';
 import type { TimeContext } from '@/domain/local-time';
 import type { UpcomingRing } from '@/domain/upcoming-rings';
+
+/** Below this window width divided by the font scale, "6 d 23 h 58 min" needs the smaller size. */
+const MIN_SCALED_WIDTH_FOR_HEADLINE = 360;
 
 interface NextAlarmBannerProps {
   ring: UpcomingRing | undefined;
@@ -37,11 +40,13 @@ function describeRing(ring: UpcomingRing, time: TimeContext, use24h: boolean): s
 
 /** The banner stays when every alarm is off, so that a switch does not move under the finger. */
 export function NextAlarmBanner({ ring, time, use24h }: NextAlarmBannerProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_SCALED_WIDTH_FOR_HEADLINE;
   return (
     <View accessible style={styles.banner}>
       <SunriseScene variant="banner" />
       <Text style={styles.detail}>{ring ? 'Next alarm in' : 'All alarms are off'}</Text>
-      <Text variant="time" isTabular style={styles.headline}>
+      <Text variant="time" isTabular style={[styles.headline, isCompact && styles.compactHeadline]}>
         {ring ? formatCountdown(ring.atMs - time.nowMs) : 'No alarm set'}
       </Text>
       <Text style={styles.detail}>
@@ -60,6 +65,7 @@ const styles = StyleSheet.create({
     // Keeps wrapped text above the sun and the hills.
     paddingBottom: 2 * SPACING.xxl,
   },
-  headline: { fontSize: 38, color: SUNRISE_SCENE.textColor },
+  headline: { fontSize: 38, letterSpacing: 0, color: SUNRISE_SCENE.textColor },
+  compactHeadline: { fontSize: 30 },
   detail: { fontSize: 15, color: SUNRISE_SCENE.textColor },
 });

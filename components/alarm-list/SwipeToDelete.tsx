@@ -1,7 +1,7 @@
 import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
@@ -19,16 +19,22 @@ const SLIDE_TIMING = { duration: 160 };
 interface SwipeToDeleteProps {
   /** A new value returns the card to its resting position, because the list recycles its cells. */
   itemId: string;
+  /** The card's distance from its resting position: 0 or negative, in dp. */
+  offsetX: SharedValue<number>;
   /** Resolves to false if the item is still there, and the card then slides back. */
   onDelete: (itemId: string) => Promise<boolean>;
   children: ReactNode;
 }
 
-export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  itemId,
+  offsetX,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const styles = useStyles(createStyles);
   const { playHaptic } = useServices();
   const { width } = useWindowDimensions();
-  const offsetX = useSharedValue(0);
 
   useLayoutEffect(() => offsetX.set(0), [itemId, offsetX]);
 
