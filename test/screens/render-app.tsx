@@ -86,5 +86,6 @@ export async function renderApp(phone: SimulatedPhone, { initialUrl = '/' } = {}
     openLink: (path: string) => run(() => router.navigate(path)),
     /** Reports that the app has become active, as on return from system settings. */
     returnToApp: () => run(() => appStateListeners.forEach((listener) => listener('active'))),
+    leaveApp: () => run(() => appStateListeners.forEach((listener) => listener('background'))),
   };
 }
