@@ -19,7 +19,7 @@ import {
   type PreActionProgress,
   type Ring,
 } from './ring-session';
-import { endRing, updateSameMinuteSessions } from './ring-transitions';
+import { dropDuePreActions, endRing, updateSameMinuteSessions } from './ring-transitions';
 import { setPreActions, syncAlarm, updateAlarms } from './session-sync';
 
 export interface AdvanceContext extends TimeContext {
@@ -52,7 +52,7 @@ function endFinishedRings(initialState: AlarmState, context: AdvanceContext): Ad
       missedRings.push(expiredRing);
       state = endRing(state, expiredRing, 'missed', context);
     } else if (stoppedRing) {
-      state = endRing(state, stoppedRing, 'dismissed', context);
+      state = dropDuePreActions(endRing(state, stoppedRing, 'dismissed', context), context.nowMs);
     } else {
       return { state, missedRings };
     }

@@ -15,7 +15,7 @@ import { UserFacingError } from './errors';
 import { MAX_ALARM_COUNT } from './limits';
 import type { TimeContext } from './local-time';
 import { listRings, listSameMinuteAlarms } from './ring-selection';
-import { hasRung, isOpen, type RingSession } from './ring-session';
+import { hasRung, isOpen, type Ring, type RingSession } from './ring-session';
 import { endRing } from './ring-transitions';
 import { mergeTrackList } from './rotation';
 
@@ -167,9 +167,19 @@ export function deleteAlarm(state: AlarmState, alarmId: string, time: TimeContex
   return { ...cancelledState, alarms };
 }
 
+/** A session that was ringing waits for its turn if another alarm has started ringing since. */
+function requeueSession(state: AlarmState, { alarm, session }: Ring): RingSession {
+  const isOtherAlarmRinging = listRings(state).some(
+    (other) => other.session.state === 'main' && other.alarm.nextFireAt !== alarm.nextFireAt,
+  );
+  if (session.state !== 'main' || !isOtherAlarmRinging) return session;
+  return { ...session, state: session.snoozeCount > 0 ? 'snoozed' : 'scheduled' };
+}
+
 export function restoreAlarm(state: AlarmState, { alarm, session }: DeletedAlarm): AlarmState {
   if (findAlarm(state, alarm.id)) return state;
   assertAlarmCapacity(state);
   const restoredState = putAlarm(state, alarm);
-  return session ? putRingSession(restoredState, session) : restoredState;
+  if (!session) return restoredState;
+  return putRingSession(restoredState, requeueSession(state, { alarm, session }));
 }

@@ -50,7 +50,7 @@ export function endRing(
 }
 
 /** Cancels every pre-action that is due at `nowMs`. The alarms still ring at their main time. */
-function dropDuePreActions(state: AlarmState, nowMs: number): AlarmState {
+export function dropDuePreActions(state: AlarmState, nowMs: number): AlarmState {
   let nextState = state;
   for (const ring of listRings(state)) {
     if (hasRung(ring.session) || isWaiting(ring.session, nowMs)) continue;

@@ -53,12 +53,13 @@ export function createOutputDriver(
   function applyOutputState(): void {
     if (!state) return;
     output = computeOutputState(state, clock.getNowMs());
+    if (confirmation?.soundId !== output.sound?.id) confirmation = null;
     deviceOutputs.apply(output);
     sounds.apply(output, state.tracks);
   }
 
   function getConfirmedAtMs(): number | null {
-    if (!confirmation || confirmation.soundId !== output?.sound?.id) return null;
+    if (!confirmation) return null;
     // A confirmation from the future was made before the clock was set back.
     return Math.min(confirmation.atMs, clock.getNowMs());
   }
@@ -72,8 +73,7 @@ export function createOutputDriver(
     if (sound?.soundName !== 'mainSound' || sound.id !== advancingSoundId) return false;
     const nowMs = clock.getNowMs();
     const isRecentlyConfirmed =
-      confirmation?.soundId === sound.id &&
-      Math.abs(nowMs - confirmation.atMs) < CONFIRMATION_INTERVAL_MS;
+      confirmation !== null && Math.abs(nowMs - confirmation.atMs) < CONFIRMATION_INTERVAL_MS;
     if (isRecentlyConfirmed) return false;
     confirmation = { soundId: sound.id, atMs: nowMs };
     return true;

@@ -18,6 +18,8 @@ export interface SoundChannelListener {
 export interface SoundChannel {
   /** Plays at `volume` (0-100) if a track has loaded. Until the first call, it only preloads. */
   play(volume: number): void;
+  /** Follows an edit of the list. A track that is already playing continues. */
+  replaceTracks(tracks: readonly Track[]): void;
   /** Checks the timeouts. Returns true if the playback position advanced since the last call. */
   poll(): boolean;
   release(): void;
@@ -96,6 +98,14 @@ export function createSoundChannel(
     }
   }
 
+  function replaceTracks(editedTracks: readonly Track[]): void {
+    const playingTrack = attempt?.status === 'playing' ? attempt.track : null;
+    remainingTracks = editedTracks.filter((track) => track.id !== playingTrack?.id);
+    if (playingTrack) return;
+    release();
+    loadNextTrack();
+  }
+
   function pollAttempt(current: Attempt, nowMs: number): boolean {
     const positionSec = current.status === 'playing' ? current.player.getPositionSec() : 0;
     const hasAdvanced = positionSec !== current.positionSec;
@@ -128,5 +138,5 @@ export function createSoundChannel(
   }
 
   loadNextTrack();
-  return { play, poll, release };
+  return { play, replaceTracks, poll, release };
 }

@@ -18,21 +18,37 @@ export interface SoundController {
   poll(): string | null;
 }
 
+interface OpenChannel {
+  channel: SoundChannel;
+  /** The list that the channel was last given, as joined track ids. */
+  listKey: string;
+}
+
+function listTracks(request: SoundRequest, importedTracks: readonly Track[]): Track[] {
+  return listTrackIdsInPlayOrder(request.list, request.occurrenceId).flatMap(
+    (trackId) => findTrack(importedTracks, trackId) ?? [],
+  );
+}
+
 export function createSoundController(ports: Ports, listener: SoundListener): SoundController {
-  const channelsById = new Map<string, SoundChannel>();
+  const channelsById = new Map<string, OpenChannel>();
 
   function openChannel(request: SoundRequest, importedTracks: readonly Track[]): SoundChannel {
-    const openedChannel = channelsById.get(request.id);
-    if (openedChannel) return openedChannel;
+    const listKey = request.list.trackIds.join();
+    const opened = channelsById.get(request.id);
+    if (opened?.listKey === listKey) return opened.channel;
 
-    const tracks = listTrackIdsInPlayOrder(request.list, request.occurrenceId).flatMap(
-      (trackId) => findTrack(importedTracks, trackId) ?? [],
-    );
+    const tracks = listTracks(request, importedTracks);
+    if (opened) {
+      opened.listKey = listKey;
+      opened.channel.replaceTracks(tracks);
+      return opened.channel;
+    }
     const channel = createSoundChannel(ports, tracks, getDefaultTrack(request.soundName), {
       ...listener,
       onTrackStarted: (track) => listener.onTrackStarted(track, request),
     });
-    channelsById.set(request.id, channel);
+    channelsById.set(request.id, { channel, listKey });
     return channel;
   }
 
@@ -40,7 +56,7 @@ export function createSoundController(ports: Ports, listener: SoundListener): So
     // The new sound starts before the old one stops, in one synchronous step, so no gap is heard.
     if (sound) openChannel(sound, importedTracks).play(sound.volume);
     if (preloadedSound) openChannel(preloadedSound, importedTracks);
-    for (const [id, channel] of channelsById) {
+    for (const [id, { channel }] of channelsById) {
       if (id === sound?.id || id === preloadedSound?.id) continue;
       channel.release();
       channelsById.delete(id);
@@ -49,7 +65,7 @@ export function createSoundController(ports: Ports, listener: SoundListener): So
 
   function poll(): string | null {
     let advancingId: string | null = null;
-    for (const [id, channel] of channelsById) {
+    for (const [id, { channel }] of channelsById) {
       if (channel.poll()) advancingId = id;
     }
     return advancingId;

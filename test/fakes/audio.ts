@@ -13,6 +13,8 @@ export interface FakePlayer extends AudioPlayer {
   volume: number;
   /** Pauses as the system does when earbuds are removed. */
   pause(): void;
+  /** False while paused, and for a `stalling` file, which plays without producing sound. */
+  isAudible(): boolean;
 }
 
 export interface FakeAudio extends AudioPort {
@@ -66,6 +68,7 @@ export function createFakeAudio(clock: ClockPort, mediaFiles: FakeMediaFiles): F
         playingSinceMs = null;
       },
       isPlaying: () => playingSinceMs !== null,
+      isAudible: () => playingSinceMs !== null && file?.content !== 'stalling',
       getPositionSec: () => {
         const positionSec = file?.content === 'stalling' ? 0 : getPlayedMs() / SECOND_MS;
         if (file?.content === 'truncated' && positionSec >= TRUNCATED_AT_SEC) {
