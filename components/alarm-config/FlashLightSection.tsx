@@ -48,9 +48,9 @@ export const FlashLightSection = memo(function FlashLightSection({
         <Notice
           icon="camera-off"
           title="Camera access is off"
-          message="The flash is part of the camera. Dawnsong never takes pictures."
+          message="The flash needs it. Dawnsong never takes pictures."
           action={{
-            label: 'Open settings',
+            label: 'Fix',
             onPress: () => openSystemSettings('camera'),
           }}
         />

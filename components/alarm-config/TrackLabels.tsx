@@ -9,8 +9,15 @@ import type { Track } from '@/domain/track';
 import { describeTrack } from './config-text';
 
 export function TrackLabels({ track, isNext }: { track: Track; isNext?: boolean }): ReactElement {
+  const description = describeTrack(track);
+  const labelParts = [track.title, isNext && 'Next', track.missing && 'Missing', description];
   return (
-    <View style={styles.labels}>
+    <View
+      accessible
+      role="group"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      style={styles.labels}
+    >
       <View style={styles.titleRow}>
         <Text numberOfLines={2} style={styles.title}>
           {track.title}
@@ -19,7 +26,7 @@ export function TrackLabels({ track, isNext }: { track: Track; isNext?: boolean 
         {track.missing && <Badge label="Missing" tone="error" />}
       </View>
       <Text variant="caption" color="onSurfaceVariant">
-        {describeTrack(track)}
+        {description}
       </Text>
     </View>
   );

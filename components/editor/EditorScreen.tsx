@@ -10,7 +10,7 @@ import { useSnapshot } from '@/hooks/use-snapshot';
 
 import { AlarmEditor } from './AlarmEditor';
 import { EditorHeader } from './EditorHeader';
-import { useCloseRoute } from './use-editor-exit';
+import { returnToList } from './use-editor-exit';
 
 interface EditorScreenProps {
   /** Null creates an alarm. */
@@ -19,10 +19,9 @@ interface EditorScreenProps {
 
 export function EditorScreen({ alarmId }: EditorScreenProps): ReactElement {
   const isReady = useSnapshot(({ status }) => status === 'ready');
-  const closeRoute = useCloseRoute();
   return (
     <Screen>
-      {!isReady && <EditorHeader isNew={alarmId === null} onCancel={closeRoute} />}
+      {!isReady && <EditorHeader isNew={alarmId === null} onCancel={returnToList} />}
       <StorageGate>
         <LoadedEditor alarmId={alarmId} />
       </StorageGate>
@@ -33,7 +32,6 @@ export function EditorScreen({ alarmId }: EditorScreenProps): ReactElement {
 /** Reads the alarm once, so that the editor stays on screen while it closes after a deletion. */
 function LoadedEditor({ alarmId }: EditorScreenProps): ReactNode {
   const { alarms, getSnapshot } = useServices();
-  const closeRoute = useCloseRoute();
   const [initialDraft] = useState((): AlarmDraft | undefined => {
     if (alarmId === null) return alarms.createDraft();
     const alarm = findAlarm(getSnapshot().state, alarmId);
@@ -43,11 +41,11 @@ function LoadedEditor({ alarmId }: EditorScreenProps): ReactNode {
   if (initialDraft) return <AlarmEditor initialDraft={initialDraft} isNew={alarmId === null} />;
   return (
     <>
-      <EditorHeader isNew={false} onCancel={closeRoute} />
+      <EditorHeader isNew={false} onCancel={returnToList} />
       <EmptyState
         title="Alarm not found"
         message="This alarm has been deleted. Your other alarms haven’t changed."
-        action={{ label: 'Back to alarms', onPress: closeRoute }}
+        action={{ label: 'Back to alarms', onPress: returnToList }}
       />
     </>
   );

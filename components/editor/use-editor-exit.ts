@@ -1,16 +1,10 @@
-import { useNavigation } from 'expo-router';
-import { StackActions, usePreventRemove } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useState } from 'react';
 
-/**
- * Returns a function that removes the calling route, wherever it is in the stack. `router.back`
- * would remove the wake-up screen instead, which a save inside the light's interval opens at once.
- */
-export function useCloseRoute(): () => void {
-  const navigation = useNavigation();
-  return useCallback(() => {
-    navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
-  }, [navigation]);
+/** `router.back` would remove only the wake-up screen that a late start opens above the editor. */
+export function returnToList(): void {
+  router.dismissTo('/');
 }
 
 interface EditorExit {
@@ -23,13 +17,12 @@ interface EditorExit {
 }
 
 export function useEditorExit(hasChanges: boolean): EditorExit {
-  const closeRoute = useCloseRoute();
   const [phase, setPhase] = useState<'editing' | 'confirming' | 'exiting'>('editing');
 
   usePreventRemove(hasChanges && phase !== 'exiting', () => setPhase('confirming'));
   useEffect(() => {
-    if (phase === 'exiting') closeRoute();
-  }, [phase, closeRoute]);
+    if (phase === 'exiting') returnToList();
+  }, [phase]);
 
   return {
     isConfirmingDiscard: phase === 'confirming',

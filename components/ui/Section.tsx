@@ -19,7 +19,7 @@ interface SectionProps {
   icon: IconName;
   title: string;
   summary: string;
-  /** The label of an error badge beside the title. */
+  /** The label of an error badge after the summary. */
   warning?: string;
   /** Adds a switch to the header, with `title` as its accessible name. */
   toggle?: Omit<SwitchProps, 'label'>;
@@ -59,15 +59,13 @@ export function Section({
             </View>
           )}
           <View style={[styles.labels, toggle && styles.labelsBesideSwitch]}>
-            <View style={styles.titleRow}>
-              <Text weight="medium" style={styles.title}>
-                {title}
+            <Text weight="medium">{title}</Text>
+            <View style={styles.summaryRow}>
+              <Text variant="bodySmall" color="onSurfaceVariant" style={styles.summary}>
+                {summary}
               </Text>
               {warning !== undefined && <Badge label={warning} tone="error" />}
             </View>
-            <Text variant="bodySmall" color="onSurfaceVariant">
-              {summary}
-            </Text>
           </View>
           <Icon
             name={onNavigate ? 'chevron-right' : expansionIcon}
@@ -106,13 +104,14 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.primaryContainer,
     },
     labels: { flex: 1 },
-    titleRow: {
+    summaryRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: SPACING.sm,
+      rowGap: 2,
     },
-    title: { maxWidth: '100%' },
+    summary: { maxWidth: '100%' },
     labelsBesideSwitch: { marginRight: SWITCH_WIDTH + SPACING.xs },
     switch: { position: 'absolute', right: SPACING.lg + CHEVRON_SIZE + SPACING.md },
     content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },

@@ -3,6 +3,7 @@ import { format } from 'node:util';
 
 // Registers the mocks of Gesture Handler and expo-linking before a test file imports either.
 import 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 
 // expo-router's testing library substitutes this mock, which lacks `isWorkletFunction`.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
@@ -17,6 +18,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 100 }),
   };
 });
+
+// Reanimated warns about a scroll view without a native tag, which React Native's mock lacks.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 const consoleMessages: string[] = [];
 

@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/spacing';
+import { RADII, SPACING } from '@/constants/spacing';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { formatCountdown } from '@/domain/format';
 import type { TimeOfDay } from '@/domain/local-time';
@@ -163,7 +163,7 @@ export function TimePickerDialog({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     readout: { gap: SPACING.md },
-    field: { flex: 1, width: '100%', padding: 0 },
+    field: { flex: 1, width: '100%', padding: 0, borderRadius: RADII.sm },
     digits: {
       textAlign: 'center',
       fontFamily: FONT_FAMILIES.regular,
