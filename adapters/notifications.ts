@@ -1,6 +1,7 @@
 import notifee, { EventType, type Event } from '@notifee/react-native';
+import { AppState } from 'react-native';
 
-import type { NotificationActionId } from '@/domain/notifications';
+import type { NotificationActionId, RingNotification } from '@/domain/notifications';
 import type { NotificationEvent, NotificationsPort } from '@/services/ports';
 
 import {
@@ -13,14 +14,35 @@ import {
 
 const ACTION_IDS: readonly NotificationActionId[] = ['open', 'snooze', 'dismiss'];
 
+/** Longer than the burst of updates at a phase start, shorter than `CONFIRMATION_INTERVAL_MS`. */
+const RELAUNCH_INTERVAL_MS = 20_000;
+
 export function createNotificationsAdapter(): NotificationsPort {
+  let launch = { id: '', displayId: '', atMs: 0 };
+
+  /**
+   * Returns a new id for a full-screen notification whose screen the user has left. Only a new id
+   * launches the screen again, and on a locked phone every other way back asks for the PIN.
+   */
+  function getDisplayId({ id, isFullScreen }: RingNotification): string {
+    const atMs = Date.now();
+    const isRelaunchDue =
+      isFullScreen &&
+      AppState.currentState !== 'active' &&
+      Math.abs(atMs - launch.atMs) >= RELAUNCH_INTERVAL_MS;
+    if (id !== launch.id) launch = { id, displayId: id, atMs };
+    else if (isRelaunchDue) launch = { id, displayId: `${id}/${atMs}`, atMs };
+    return launch.displayId;
+  }
+
   return {
     async setRingNotification(notification) {
-      if (notification) {
+      const displayed = notification && { ...notification, id: getDisplayId(notification) };
+      if (displayed) {
         await createChannels();
-        await notifee.displayNotification(buildRingNotification(notification));
+        await notifee.displayNotification(buildRingNotification(displayed));
       }
-      await cancelRingNotifications(notification?.id);
+      await cancelRingNotifications(displayed?.id);
     },
     async showMissedNotification(id, text) {
       await createChannels();

@@ -53,10 +53,12 @@ export function createDeviceOutputs(ports: Ports): DeviceOutputs {
   const alarmStream = createSetter<string | null>('alarmStream', undefined, (soundId) =>
     ports.alarmStream.setAcquired(soundId !== null),
   );
-  const vibration = createSetter('vibration', false, ports.vibration.setVibrating);
+  // The native module outlives a reload of JavaScript, so these two are unknown as well.
+  const vibration = createSetter('vibration', undefined, ports.vibration.setVibrating);
+  const lockScreen = createSetter('lockScreen', undefined, screen.setShownOverLockScreen);
+  // The torch starts as off, because it may be in use as the user's flashlight.
   const torch = createSetter('torch', false, ports.torch.setOn);
   const volumeKeys = createSetter('volumeKeys', false, ports.volumeKeys.setCaptured);
-  const lockScreen = createSetter('lockScreen', false, screen.setShownOverLockScreen);
   const brightness = createSetter('brightness', null, screen.setBrightness);
   const keepAwake = createSetter('keepAwake', false, screen.setKeptAwake);
   const portrait = createSetter('portrait', false, screen.setPortraitLocked);

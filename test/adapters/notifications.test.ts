@@ -11,6 +11,7 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
+import { AppState } from 'react-native';
 
 import {
   buildMissedNotification,
@@ -96,6 +97,28 @@ describe('setRingNotification', () => {
 
     expect([title, body, android?.actions?.[0]?.title]).toEqual(Array(3).fill(expectedHtml));
   });
+
+  it.each([
+    { appState: 'background', elapsedMs: 30_000, isFullScreen: true, expectedIdCount: 2 },
+    { appState: 'background', elapsedMs: 1000, isFullScreen: true, expectedIdCount: 1 },
+    { appState: 'background', elapsedMs: 30_000, isFullScreen: false, expectedIdCount: 1 },
+    { appState: 'active', elapsedMs: 30_000, isFullScreen: true, expectedIdCount: 1 },
+  ] as const)(
+    'uses $expectedIdCount ids for a repeat after $elapsedMs ms, $appState, full-screen=$isFullScreen',
+    async ({ appState, elapsedMs, isFullScreen, expectedIdCount }) => {
+      const adapter = createNotificationsAdapter();
+      const getNowMs = jest.spyOn(Date, 'now').mockReturnValue(0);
+      AppState.currentState = appState;
+
+      await adapter.setRingNotification(createRingNotification({ isFullScreen }));
+      getNowMs.mockReturnValue(elapsedMs);
+      await adapter.setRingNotification(createRingNotification({ isFullScreen }));
+      getNowMs.mockRestore();
+
+      const ids = notifeeNative.displayNotification.mock.calls.map(([{ id }]) => id);
+      expect(new Set(ids).size).toBe(expectedIdCount);
+    },
+  );
 
   describe('with other notifications on display', () => {
     beforeEach(() => {

@@ -188,12 +188,12 @@ describe('build inputs', () => {
   });
 
   it('points Gradle at the Maven directory of Notifee', () => {
-    const [url] = listCaptures(
-      readAppFile('../gradle.properties'),
-      /extraMavenRepos=.*"url":"(.+?)"/g,
+    const [path] = listCaptures(
+      readAppFile('../build.gradle'),
+      /exclusiveContent[^]*?uri\("\$rootDir\/(.+?)"\)/g,
     );
 
-    expect(existsSync(resolveAppPath(`${url}/app/notifee/core`))).toBe(true);
+    expect(existsSync(resolveAppPath(`../${path}/app/notifee/core`))).toBe(true);
   });
 
   it('links the module, and builds the patched expo-audio from source', () => {
