@@ -12,7 +12,7 @@ self.addEventListener('fetch', (event) => {
 
 /** An audio element needs range responses to find the duration and to loop. */
 async function createFileResponse(request) {
-  const response = await self.caches.match(request.url);
+  const response = await self.caches.match(request.url, { ignoreSearch: true });
   // A player fails on an empty response as it does on a 404, which would also log an error.
   if (!response) return new Response(null, { status: 204 });
 

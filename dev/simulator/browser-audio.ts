@@ -1,6 +1,7 @@
 /** The real audio adapter, with the audio elements behind it made observable. */
 import { createAudioAdapter } from '@/adapters/audio';
 import { SECOND_MS } from '@/domain/durations';
+import { isBuiltInTrack } from '@/domain/track';
 import type { AudioPlayer, AudioPlayerListener, AudioPort } from '@/services/ports';
 
 export interface Playback {
@@ -44,7 +45,9 @@ export function createBrowserAudio(): BrowserAudio {
   const urisByElement = new Map<ObservedAudio, string>();
 
   function createPlayer(uri: string, listener: AudioPlayerListener): AudioPlayer {
-    const player = adapter.createPlayer(uri, listener);
+    // Chromium replays a known URL from memory, even after its file has been deleted.
+    const uncachedUri = isBuiltInTrack(uri) ? uri : `${uri}?${crypto.randomUUID()}`;
+    const player = adapter.createPlayer(uncachedUri, listener);
     const element = ObservedAudio.latest;
     urisByElement.set(element, uri);
     return {
