@@ -1,4 +1,4 @@
-import { SplashScreen } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 
 export { RootLayout as default } from '@/components/root/RootLayout';
 

@@ -66,17 +66,25 @@ export function createControlColors(lightColorHex: string): ControlColors {
 }
 
 /**
- * Returns the opacity (0-1) of the color or image over black at `nowMs`, or null if the light is
- * off. It reaches 1 at the main time, since the backlight already applies `maxBrightness`.
+ * Returns how far the light has risen at `nowMs`, from 0 to 1, or null if it is off. It reaches 1
+ * at the main time whatever `maxBrightness` is, since the backlight applies that.
  */
-export function computeFillOpacity(ring: Ring, nowMs: number): number | null {
+export function computeLightLevel(ring: Ring, nowMs: number): number | null {
   const brightness = computeBrightness(ring, nowMs);
   return brightness === null ? null : brightness / ring.alarm.screenLight.maxBrightness;
 }
 
-/** Returns the color of text drawn directly on `lightColorHex` at `fillOpacity` over black. */
-export function computeTextColor(lightColorHex: string, fillOpacity: number): string {
-  const backgroundHex = mixColors(BLACK, lightColorHex, fillOpacity);
+/**
+ * Returns `lightColorHex` dimmed to `level` (0-1). Its weaker channels rise later, so that amber
+ * passes through ember and orange instead of brown.
+ */
+export function computeFillColor(lightColorHex: string, level: number): string {
+  return mapChannels(lightColorHex, (channel) => channel * level ** (2 - channel));
+}
+
+/** Returns the color of text that is drawn directly on the fill. */
+export function computeTextColor(lightColorHex: string, level: number): string {
+  const backgroundHex = computeFillColor(lightColorHex, level);
   const preferredHex =
     selectContrastingExtreme(backgroundHex) === BLACK
       ? createShade(lightColorHex)

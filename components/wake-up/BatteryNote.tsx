@@ -22,7 +22,7 @@ export function BatteryNote({
   return (
     <View style={[styles.note, { borderColor: `${color}55` }]}>
       <Icon name="battery" size={18} style={{ color }} />
-      <Text variant="bodySmall" style={[styles.text, { color }]}>
+      <Text variant="bodySmall" maxFontSizeMultiplier={1.5} style={[styles.text, { color }]}>
         The battery was low, so the {describeDeferredActions(session.preActions)} held back.
       </Text>
     </View>

@@ -54,30 +54,29 @@ export function ClockFace({ view, time, color }: ClockFaceProps): ReactElement {
   return (
     <View style={styles.face}>
       {!isKeypadShown && (
-        <Text variant="subtitle" style={textStyle}>
+        <Text variant="subtitle" maxFontSizeMultiplier={1.3} style={textStyle}>
           {formatDate(time.nowMs, time, 'long')}
         </Text>
       )}
-      <Text
-        role="heading"
-        aria-level={1}
-        variant="display"
-        isTabular
-        style={[textStyle, { fontSize: digitsSize, lineHeight: digitsSize * 1.1 }]}
-      >
-        {digits}
+      <View accessible role="heading" aria-level={1} style={styles.time}>
+        <Text
+          variant="display"
+          isTabular
+          style={{ color, fontSize: digitsSize, lineHeight: digitsSize * 1.1 }}
+        >
+          {digits}
+        </Text>
         {period !== null && (
-          <Text
-            maxFontSizeMultiplier={1}
-            style={[styles.period, { color, fontSize: digitsSize / 3.5 }]}
-          >
-            {` ${period}`}
+          <Text maxFontSizeMultiplier={1} style={{ color, fontSize: digitsSize / 3.5 }}>
+            {period}
           </Text>
         )}
-      </Text>
-      {!isRinging && !isTest && (
+      </View>
+      {!isRinging && (
         <Text variant="subtitle" weight="medium" style={textStyle}>
-          Alarm at {formatTime(session.scheduledMainAt, time, use24h)}
+          {isTest
+            ? 'Testing your alarm'
+            : `Alarm at ${formatTime(session.scheduledMainAt, time, use24h)}`}
         </Text>
       )}
       {alarm.label !== '' && (
@@ -108,7 +107,7 @@ export function ClockFace({ view, time, color }: ClockFaceProps): ReactElement {
 const styles = StyleSheet.create({
   face: { alignItems: 'center', gap: SPACING.xs },
   text: { textAlign: 'center' },
-  period: { letterSpacing: 0 },
+  time: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   track: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,14 +3,19 @@ import { Image, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
+import { DARK_COLORS } from '@/constants/colors';
 import { BLACK, mixColors, WHITE } from '@/domain/color-contrast';
+import { computeFillColor } from '@/domain/wake-up-colors';
 import type { LightImage } from '@/hooks/use-light-image';
 
-interface FillProps {
+/** The level whose fill color the glow has at dawn. */
+const DAWN_GLOW_LEVEL = 0.8;
+
+interface LightProps {
   colorHex: string;
   /** From 0 to 1. */
-  opacity: number;
-  /** The time until the next `opacity`, over which the change is animated. */
+  level: number;
+  /** The time until the next `level`, over which the change is animated. */
   durationMs: number;
 }
 
@@ -20,51 +25,58 @@ function useAnimatedOpacity(opacity: number, durationMs: number) {
   }));
 }
 
-/** The color or image, edge to edge, under a black layer that clears as `opacity` rises. */
-export function LightFill({
+export function ColorFill({ colorHex, level, durationMs }: LightProps): ReactElement {
+  const fillHex = computeFillColor(colorHex, level);
+  const fillStyle = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(fillHex, { duration: durationMs, easing: Easing.linear }),
+  }));
+  return <Animated.View testID="light-color" style={[StyleSheet.absoluteFill, fillStyle]} />;
+}
+
+/** The image under a black layer that clears as `level` rises. */
+export function ImageFill({
   colorHex,
-  opacity,
+  level,
   durationMs,
   image,
-}: FillProps & { image: LightImage | null }): ReactElement {
-  const dimmerStyle = useAnimatedOpacity(1 - opacity, durationMs);
+}: LightProps & { image: LightImage }): ReactElement {
+  const dimmerStyle = useAnimatedOpacity(1 - level, durationMs);
   return (
-    <View
-      aria-hidden
-      testID="light-fill"
-      style={[StyleSheet.absoluteFill, { backgroundColor: colorHex }]}
-    >
-      {image && (
-        <Image
-          testID="light-image"
-          source={{ uri: image.uri }}
-          resizeMode="cover"
-          fadeDuration={0}
-          onError={image.onError}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <Animated.View
-        testID="light-dimmer"
-        style={[StyleSheet.absoluteFill, styles.dimmer, dimmerStyle]}
+    <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: colorHex }]}>
+      <Image
+        testID="light-image"
+        source={{ uri: image.uri }}
+        resizeMode="cover"
+        onError={image.onError}
+        style={StyleSheet.absoluteFill}
       />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.dimmer, dimmerStyle]} />
     </View>
   );
 }
 
 /** The sun below the bottom edge of the parent. It brightens ahead of the fill, then turns pale. */
-export function SunGlow({ colorHex, opacity, durationMs }: FillProps): ReactElement {
-  const dawnStyle = useAnimatedOpacity(Math.sqrt(opacity), durationMs);
-  const dayStyle = useAnimatedOpacity(opacity ** 2, durationMs);
+export function SunGlow({ colorHex, level, durationMs }: LightProps): ReactElement {
+  const dawnStyle = useAnimatedOpacity(Math.sqrt(level) * (1 - level ** 4), durationMs);
+  const dayStyle = useAnimatedOpacity(level ** 2, durationMs);
   return (
     <>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, dawnStyle]}>
-        <RadialGlow id="dawn-glow" colorHex={colorHex} />
+        <RadialGlow id="dawn-glow" colorHex={computeFillColor(colorHex, DAWN_GLOW_LEVEL)} />
       </Animated.View>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, dayStyle]}>
         <RadialGlow id="day-glow" colorHex={mixColors(colorHex, WHITE, 0.8)} />
       </Animated.View>
     </>
+  );
+}
+
+/** Takes the place of the sun while the light is off. */
+export function NightGlow(): ReactElement {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <RadialGlow id="night-glow" colorHex={DARK_COLORS.secondaryContainer} />
+    </View>
   );
 }
 

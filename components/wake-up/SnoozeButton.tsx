@@ -33,6 +33,7 @@ export function SnoozeButton({
   const { pillHeight } = useControlMetrics();
   const buttonRef = useRef<View>(null);
   const isFocusDue = useHasElapsed(FOCUS_DELAY_MS);
+  const label = `Snooze ${snoozeMin} min`;
   const remainingText = formatRemainingSnoozes(remainingCount);
 
   useEffect(() => {
@@ -43,11 +44,12 @@ export function SnoozeButton({
   return (
     <Touchable
       ref={buttonRef}
+      aria-label={remainingText === null ? label : `${label}, ${remainingText}`}
       onPress={onPress}
       style={[styles.button, { minHeight: pillHeight, backgroundColor: colors.snooze }]}
     >
       <ControlText weight="semibold" color={colors.onSnooze} style={styles.label}>
-        Snooze {snoozeMin} min
+        {label}
       </ControlText>
       {remainingText !== null && (
         <ControlText variant="bodySmall" color={colors.onSnooze}>

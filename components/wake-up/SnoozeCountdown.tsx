@@ -17,7 +17,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 const MAX_DIAL_SIZE = 272;
 const STROKE_WIDTH = 8;
-/** The text has to stay inside the dial. */
+/** The text has to stay inside the ring, or above the keypad. */
 const MAX_DIAL_FONT_SCALE = 1.15;
 
 interface SnoozeCountdownProps {
@@ -30,6 +30,8 @@ export function SnoozeCountdown({ view, time }: SnoozeCountdownProps): ReactElem
   const { use24h } = useSettings();
   const { width, height } = useWindowDimensions();
   const size = Math.min(MAX_DIAL_SIZE, width * 0.75, height * 0.42);
+  // The keypad leaves no room for the ring.
+  const hasRing = alarm.dismissConfig.method !== 'math';
 
   const endAtMs = session.scheduledMainAt;
   const remainingSec = Math.max(0, Math.ceil((endAtMs - time.nowMs) / SECOND_MS));
@@ -42,20 +44,20 @@ export function SnoozeCountdown({ view, time }: SnoozeCountdownProps): ReactElem
   } as const;
 
   return (
-    <View style={[styles.countdown, { gap: size / 10 }]}>
+    <View style={[styles.countdown, { gap: hasRing ? size / 10 : SPACING.md }]}>
       <Text
         role="heading"
         aria-level={1}
         variant="subtitle"
-        color="onSurfaceVariant"
+        {...captionProps}
         style={styles.heading}
       >
         {[alarm.label, formatTime(time.nowMs, time, use24h)].filter(Boolean).join(' · ')}
       </Text>
       {/* The name is constant, so that a screen reader has no ticking digits to announce. */}
       <View accessible role="img" aria-label={`Snoozing. ${ringsAgainText}`}>
-        <View aria-hidden style={[styles.dial, { width: size, height: size }]}>
-          <ProgressRing size={size} progress={computeRampValue(ramp, time.nowMs)} />
+        <View aria-hidden style={[styles.dial, hasRing && { width: size, height: size }]}>
+          {hasRing && <ProgressRing size={size} progress={computeRampValue(ramp, time.nowMs)} />}
           <Text {...captionProps}>Snoozing</Text>
           <Text variant="display" isTabular style={{ fontSize: size / 4.8 }}>
             {Math.floor(remainingSec / 60)}

@@ -4,13 +4,13 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ClockFace } from '@/components/wake-up/ClockFace';
-import { LightFill, SunGlow } from '@/components/wake-up/LightFill';
+import { ColorFill, ImageFill, NightGlow, SunGlow } from '@/components/wake-up/LightFill';
 import { SnoozeCountdown } from '@/components/wake-up/SnoozeCountdown';
 import { DARK_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
 import { selectContrastingExtreme, WHITE } from '@/domain/color-contrast';
 import { SECOND_MS } from '@/domain/durations';
-import { computeFillOpacity, computeTextColor, IMAGE_SCRIM_OPACITY } from '@/domain/wake-up-colors';
+import { computeLightLevel, computeTextColor, IMAGE_SCRIM_OPACITY } from '@/domain/wake-up-colors';
 import type { WakeUpView } from '@/domain/wake-up-view';
 import { useLightImage } from '@/hooks/use-light-image';
 import { useTime } from '@/hooks/use-time';
@@ -35,21 +35,26 @@ export function WakeUpScene({ view, topBar, children }: WakeUpSceneProps): React
   const image = useLightImage(view.alarm.screenLight);
 
   const { colorHex } = view.alarm.screenLight;
-  const opacity = computeFillOpacity(view, time.nowMs);
-  const fill = opacity === null ? null : { colorHex, opacity, durationMs: periodMs };
+  const level = computeLightLevel(view, time.nowMs);
+  const fill = level === null ? null : { colorHex, level, durationMs: periodMs };
   const isOverImage = fill !== null && image !== null;
-  const plainTextColor = fill ? computeTextColor(colorHex, fill.opacity) : DARK_COLORS.onSurface;
+  const plainTextColor = fill ? computeTextColor(colorHex, fill.level) : DARK_COLORS.onSurface;
   const textColor = isOverImage ? WHITE : plainTextColor;
   const isTextDark = selectContrastingExtreme(textColor) === WHITE;
 
   return (
     <View role="main" style={[styles.scene, { paddingTop: insets.top }]}>
       <StatusBar style={isTextDark ? 'dark' : 'light'} />
-      {fill && <LightFill {...fill} image={image} />}
+      {fill && (image ? <ImageFill {...fill} image={image} /> : <ColorFill {...fill} />)}
       {isOverImage && <View style={[styles.statusBarScrim, { height: insets.top }]} />}
       {topBar}
       <View style={styles.body}>
-        <View style={[styles.spacer, { maxHeight: height * 0.16 }]} />
+        <View
+          style={[
+            styles.spacer,
+            { maxHeight: height * (view.session.state === 'snoozed' ? 0.06 : 0.16) },
+          ]}
+        />
         <ScrollView tabIndex={0} style={styles.header} contentContainerStyle={styles.headerContent}>
           {view.session.state === 'snoozed' ? (
             <SnoozeCountdown view={view} time={time} />
@@ -61,7 +66,7 @@ export function WakeUpScene({ view, topBar, children }: WakeUpSceneProps): React
         </ScrollView>
         {/* The glow stays below the text, whose color assumes a uniform background. */}
         <View style={styles.footer}>
-          {fill && !image && <SunGlow {...fill} />}
+          {fill ? !image && <SunGlow {...fill} /> : <NightGlow />}
           <ScrollView
             style={styles.controls}
             contentContainerStyle={[

@@ -62,11 +62,12 @@ function WakeUpContent({ view }: { view: WakeUpView }): ReactElement {
     [isLightOn, colorHex],
   );
   const phase = session.state === 'light' ? 'scheduled' : session.state;
+  const controlsKey = `${session.occurrenceId}/${phase}/${session.snoozeCount}`;
 
   return (
     <WakeUpScene view={view} topBar={<TopBar view={view} colors={colors} />}>
       {/* A new key resets any half-made gesture and ignores touches again. */}
-      <RingControls key={`${session.occurrenceId}/${phase}`} view={view} colors={colors} />
+      <RingControls key={controlsKey} view={view} colors={colors} />
     </WakeUpScene>
   );
 }

@@ -2,7 +2,7 @@
 import { setImmediate as waitUntilIdle } from 'node:timers/promises';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import type * as Linking from 'expo-linking';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native';
 
@@ -44,6 +44,11 @@ export async function renderApp(phone: SimulatedPhone, { initialUrl = '/' } = {}
     return { remove: () => void appStateListeners.delete(listener) };
   });
 
+  const addUrlListener = jest.spyOn(
+    jest.requireMock<typeof Linking>('expo-linking'),
+    'addEventListener',
+  );
+
   const services = phone.operatingSystem.startProcess();
   const { getPathname, unmount } = renderRouter('./app', {
     initialUrl,
@@ -82,8 +87,9 @@ export async function renderApp(phone: SimulatedPhone, { initialUrl = '/' } = {}
       return run(() => fireEvent.press(control));
     },
     pressBack: () => run(() => DeviceEventEmitter.emit('hardwareBackPress')),
-    /** Navigates as a deep link to the running app does. */
-    openLink: (path: string) => run(() => router.navigate(path)),
+    /** Delivers a deep link to the running app. */
+    openLink: (path: string) =>
+      run(() => addUrlListener.mock.lastCall?.[1]({ url: `dawnsong://${path}` })),
     /** Reports that the app has become active, as on return from system settings. */
     returnToApp: () => run(() => appStateListeners.forEach((listener) => listener('active'))),
     leaveApp: () => run(() => appStateListeners.forEach((listener) => listener('background'))),

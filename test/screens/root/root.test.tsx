@@ -58,6 +58,12 @@ describe('links', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  it('opens a link that arrives while the app runs', async () => {
+    const app = await renderLink('/');
+    await app.openLink('/settings');
+    expect(app.getPathname()).toBe('/settings');
+  });
+
   it('leads from an unknown route to the list', async () => {
     const app = await renderLink('/no-such-screen');
     await app.press('Show my alarms');
