@@ -9,6 +9,7 @@ export interface FakeClock extends ClockPort {
 
 const OFFSET_CACHE_STEP_MS = 15 * MINUTE_MS;
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+const offsetsByZone = new Map<string, Map<number, number>>();
 
 /** Returns the UTC offset of the IANA zone `timeZone` at `timestampMs`, in minutes. */
 export function getZoneOffsetMinutes(timeZone: string, timestampMs: number): number {
@@ -23,22 +24,24 @@ export function getZoneOffsetMinutes(timeZone: string, timestampMs: number): num
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
 
-export function createFakeClock(nowMs: number, timeZone: string): FakeClock {
-  // Every present-day zone changes its offset on a quarter hour, and `Intl` is slow.
-  const offsetCache = new Map<string, number>();
+/** Every present-day zone changes its offset on a quarter hour, and `Intl` is slow. */
+function getCachedOffsetMinutes(timeZone: string, timestampMs: number): number {
+  const offsets = offsetsByZone.get(timeZone) ?? new Map<number, number>();
+  offsetsByZone.set(timeZone, offsets);
+  const index = Math.floor(timestampMs / OFFSET_CACHE_STEP_MS);
+  const offset = offsets.get(index) ?? getZoneOffsetMinutes(timeZone, timestampMs);
+  offsets.set(index, offset);
+  return offset;
+}
 
+export function createFakeClock(nowMs: number, timeZone: string): FakeClock {
   const clock: FakeClock = {
     nowMs,
     monotonicMs: 0,
     timeZone,
     getNowMs: () => clock.nowMs,
     getMonotonicMs: () => clock.monotonicMs,
-    getUtcOffsetMinutes: (timestampMs) => {
-      const key = `${clock.timeZone}/${Math.floor(timestampMs / OFFSET_CACHE_STEP_MS)}`;
-      const offset = offsetCache.get(key) ?? getZoneOffsetMinutes(clock.timeZone, timestampMs);
-      offsetCache.set(key, offset);
-      return offset;
-    },
+    getUtcOffsetMinutes: (timestampMs) => getCachedOffsetMinutes(clock.timeZone, timestampMs),
   };
   return clock;
 }
