@@ -17,18 +17,24 @@ export async function openApp(page: Page, path = '/'): Promise<void> {
   await page.waitForFunction(() => window.simulator !== undefined);
 }
 
+/** Returns a list that receives each later error and warning of `page`. */
+export function collectConsoleProblems(page: Page): string[] {
+  const consoleProblems: string[] = [];
+  page.on('pageerror', (error) => consoleProblems.push(error.message));
+  page.on('console', (message) => {
+    if (['error', 'warning'].includes(message.type())) consoleProblems.push(message.text());
+  });
+
+  return consoleProblems;
+}
+
 /** `page` shows the empty alarm list. A console error or warning fails the test. */
 export const test = baseTest.extend<PreviewOptions>({
   fontScale: [1, { option: true }],
   screenshotDirectory: [null, { option: true }],
 
   page: async ({ page, fontScale }, runTest) => {
-    const consoleProblems: string[] = [];
-    page.on('pageerror', (error) => consoleProblems.push(error.message));
-    page.on('console', (message) => {
-      if (['error', 'warning'].includes(message.type())) consoleProblems.push(message.text());
-    });
-
+    const consoleProblems = collectConsoleProblems(page);
     // Against `npm run dev`, an edit during the run would otherwise refresh the page.
     await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
 
