@@ -5,7 +5,7 @@ import type { PreviewOptions } from './test/e2e/fixtures';
 
 const EXPORT_URL = 'http://localhost:8090';
 /** Set to a running preview, such as http://localhost:8081, to skip the production export. */
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 const STATE_FILES = 'states/*.ts';
 

@@ -31,7 +31,7 @@ export function PermissionsCard({ simulator }: CardProps): ReactElement {
         <Checkbox
           label="Refuse when the app asks"
           isChecked={permissions.promptAnswer === 'refuse'}
-          onChange={(isRefusing) => (permissions.promptAnswer = isRefusing ? 'refuse' : 'allow')}
+          onChange={(isRefusing) => simulator.setPromptAnswer(isRefusing ? 'refuse' : 'allow')}
         />
         <Checkbox
           label="Do Not Disturb silences alarms"

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { simulateReturnToApp } from '../simulator/browser-ports';
 import { getFontScale } from '../simulator/font-scale';
 import { Card, Checkbox, type CardProps } from './controls';
 
@@ -33,10 +32,7 @@ export function PhoneCard({ simulator }: CardProps): ReactElement {
         <Checkbox
           label="Has a torch"
           isChecked={torch.isPresent}
-          onChange={(isPresent) => {
-            torch.isPresent = isPresent;
-            simulateReturnToApp();
-          }}
+          onChange={simulator.setTorchPresent}
         />
         <Checkbox
           label="Large text"

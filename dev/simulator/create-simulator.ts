@@ -43,6 +43,9 @@ export interface Simulator extends SampleData {
   setSpeed(speed: number): void;
   setBattery(battery: { levelPct: number | null; isCharging?: boolean }): void;
   setPermissions(changes: PermissionChanges): void;
+  /** Sets how the user answers the app's permission prompts. */
+  setPromptAnswer(answer: FakePorts['permissions']['promptAnswer']): void;
+  setTorchPresent(isPresent: boolean): void;
   /** Takes effect at the next reload. */
   setFontScale(fontScale: number): void;
   /** Returns what the real player is playing, or null. */
@@ -118,6 +121,13 @@ export async function createSimulator(): Promise<Simulator> {
         isAlarmChannelBlocked,
         isDoNotDisturbBlockingAlarms,
       };
+      simulateReturnToApp();
+    },
+    setPromptAnswer: (answer) => {
+      fakes.permissions.promptAnswer = answer;
+    },
+    setTorchPresent: (isPresent) => {
+      fakes.torch.isPresent = isPresent;
       simulateReturnToApp();
     },
     getPlayback: () => {

@@ -6,7 +6,7 @@
  *   npm run screenshots -- --grep list-           only the states whose name matches
  *   PREVIEW_URL=http://localhost:8081 npm run …   uses a running `npm run dev`
  */
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { test } from './fixtures';
