@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { useAlarmActions } from '@/components/alarm-actions/use-alarm-actions';
@@ -9,16 +9,15 @@ import {
   type AlarmListItem,
 } from '@/components/alarm-list/alarm-list-items';
 import { AlarmSummary } from '@/components/alarm-list/AlarmSummary';
+import { AlarmSwitch } from '@/components/alarm-list/AlarmSwitch';
 import { SwipeToDelete } from '@/components/alarm-list/SwipeToDelete';
-import { useEnabledMutation } from '@/components/alarm-list/use-enabled-mutation';
 import { useListActions } from '@/components/alarm-list/use-list-actions';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { Switch } from '@/components/ui/Switch';
 import { SWITCH_WIDTH } from '@/components/ui/SwitchTrack';
-import { Touchable } from '@/components/ui/Touchable';
-import { CARD_GAP, SPACING } from '@/constants/spacing';
+import { CARD_GAP, RADII, SPACING } from '@/constants/spacing';
+import { useStyles, type Theme } from '@/hooks/use-theme';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'delete', label: 'Delete alarm' },
@@ -34,21 +33,13 @@ export const AlarmCard = memo(function AlarmCard({
   item,
   onOpenMenu,
 }: AlarmCardProps): ReactElement {
+  const styles = useStyles(createStyles);
   const { alarm, use24h, snoozedOccurrenceId } = item;
   const { deleteAlarm } = useAlarmActions();
   const { editAlarm, openRing } = useListActions();
-  const { mutate, isPending, variables } = useEnabledMutation();
-  // The id is compared because a recycled cell keeps the mutation of its previous alarm.
-  const isSwitchOn =
-    isPending && variables.alarmId === alarm.id ? variables.enabled : alarm.enabled;
-
   const swipeOffsetX = useSharedValue(0);
   /** A release that ends a swipe, or a tap on a card that is sliding out, is not a press. */
   const isSwiping = (): boolean => swipeOffsetX.get() < 0;
-
-  function handleSwitchChange(enabled: boolean): void {
-    if (!isSwiping()) mutate({ alarmId: alarm.id, enabled });
-  }
 
   function handleEditPress(): void {
     if (!isSwiping()) editAlarm(alarm.id);
@@ -70,22 +61,25 @@ export const AlarmCard = memo(function AlarmCard({
       <SwipeToDelete itemId={alarm.id} offsetX={swipeOffsetX} onDelete={deleteAlarm}>
         <Card>
           <View style={styles.body}>
-            <Touchable
+            <Pressable
+              role="button"
               aria-label={describeAlarmListItem(item)}
               accessibilityActions={ACCESSIBILITY_ACTIONS}
               onAccessibilityAction={handleAccessibilityAction}
               onPress={handlePress}
               onLongPress={() => onOpenMenu(alarm.id)}
-              style={styles.summary}
+              style={({ pressed }) => [styles.summary, pressed && styles.pressedSummary]}
             >
               <AlarmSummary item={item} />
-            </Touchable>
+            </Pressable>
             {/* The switch overlays the button because screen readers skip a nested control. */}
             <View style={styles.switch}>
-              <Switch
+              {/* The key keeps a recycled cell from showing the previous alarm's pending change. */}
+              <AlarmSwitch
+                key={alarm.id}
+                alarmId={alarm.id}
                 label={`Alarm ${formatAlarmName(alarm, use24h)}`}
-                value={isSwitchOn}
-                onChange={handleSwitchChange}
+                isSwiping={isSwiping}
               />
             </View>
           </View>
@@ -104,16 +98,19 @@ export const AlarmCard = memo(function AlarmCard({
   );
 });
 
-const styles = StyleSheet.create({
-  cell: { paddingHorizontal: SPACING.lg, paddingBottom: CARD_GAP },
-  body: { justifyContent: 'center' },
-  summary: {
-    flexDirection: 'row',
-    gap: 14,
-    paddingVertical: 14,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.lg + SWITCH_WIDTH + SPACING.xs,
-  },
-  switch: { position: 'absolute', right: SPACING.lg },
-  snoozeActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    cell: { paddingHorizontal: SPACING.lg, paddingBottom: CARD_GAP },
+    body: { justifyContent: 'center' },
+    summary: {
+      flexDirection: 'row',
+      gap: 14,
+      paddingVertical: 14,
+      paddingLeft: SPACING.lg,
+      paddingRight: SPACING.lg + SWITCH_WIDTH + SPACING.xs,
+      borderRadius: RADII.card,
+    },
+    pressedSummary: { backgroundColor: colors.surfaceContainer },
+    switch: { position: 'absolute', right: SPACING.lg },
+    snoozeActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  });

@@ -13,8 +13,8 @@ import { formatCountdown, formatDate, formatTime } from '@/domain/format';
 import type { TimeContext } from '@/domain/local-time';
 import type { UpcomingRing } from '@/domain/upcoming-rings';
 
-/** Below this window width divided by the font scale, "6 d 23 h 58 min" needs the smaller size. */
-const MIN_SCALED_WIDTH_FOR_HEADLINE = 360;
+/** Below this window width, in dp, "6 d 23 h 58 min" needs the smaller size. */
+const MIN_WIDTH_FOR_HEADLINE = 360;
 
 interface NextAlarmBannerProps {
   ring: UpcomingRing | undefined;
@@ -40,8 +40,8 @@ function describeRing(ring: UpcomingRing, time: TimeContext, use24h: boolean): s
 
 /** The banner stays when every alarm is off, so that a switch does not move under the finger. */
 export function NextAlarmBanner({ ring, time, use24h }: NextAlarmBannerProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_SCALED_WIDTH_FOR_HEADLINE;
+  const { width } = useWindowDimensions();
+  const isCompact = width < MIN_WIDTH_FOR_HEADLINE;
   return (
     <View accessible style={styles.banner}>
       <SunriseScene variant="banner" />

@@ -1,20 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useServices } from '@/hooks/use-services';
 import { useSnapshot } from '@/hooks/use-snapshot';
-import { useTheme } from '@/hooks/use-theme';
 
-/** Renders `children` once storage has been read, and the loading or error state until then. */
+/** Replaces `children` while storage is unreadable. The splash screen covers the first load. */
 export function StorageGate({ children }: { children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
   const { reconcile } = useServices();
   const status = useSnapshot((snapshot) => snapshot.status);
 
-  if (status === 'loading') {
-    return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.spinner} />;
-  }
   if (status === 'unavailable') {
     return (
       <EmptyState
@@ -26,5 +20,3 @@ export function StorageGate({ children }: { children: ReactNode }): ReactElement
   }
   return <>{children}</>;
 }
-
-const styles = StyleSheet.create({ spinner: { flex: 1 } });

@@ -17,7 +17,7 @@ function DefaultsForm(): ReactElement {
 
 export function DefaultsScreen(): ReactElement {
   return (
-    <SettingsPage title="Defaults for new alarms" parentHref="/settings">
+    <SettingsPage title="Alarm defaults" parentHref="/settings">
       <StorageGate>
         <Text variant="bodySmall" color="onSurfaceVariant" style={styles.note}>
           Every new alarm starts like this. The alarms you already have don’t change.
