@@ -11,7 +11,7 @@ export function resolveTracks(
       findTrack(importedTracks, id) ?? {
         id,
         title: 'Unknown track',
-        uri: '',
+        uri: id,
         durationSec: 0,
         missing: true,
       },

@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
@@ -10,6 +10,7 @@ import { useServices } from '@/hooks/use-services';
 
 import { Caption } from './Caption';
 import { useConfigScrollRef } from './ConfigScrollView';
+import { ShowMoreButton, usePagedTracks } from './ShowMoreButton';
 import { TrackRow } from './TrackRow';
 import { useTrackPreview } from './use-track-preview';
 
@@ -45,8 +46,12 @@ export const SortableTrackList = memo(function SortableTrackList({
 }: SortableTrackListProps): ReactElement {
   const { playHaptic } = useServices();
   const scrollRef = useConfigScrollRef();
-  const { playingTrackId, togglePreview } = useTrackPreview(tracks);
+  const { shownTracks, ...paging } = usePagedTracks(tracks);
+  const { playingTrackId, togglePreview } = useTrackPreview(shownTracks);
+  const hiddenNextTrack = tracks.slice(shownTracks.length).find(({ id }) => id === nextTrackId);
   const isSortable = tracks.length > 1;
+  // The grid is slow to mount, so it follows the frame in which the section opens.
+  const isGridMounted = useDeferredValue(true, false);
 
   const moveTrack = useCallback(
     (trackId: string, offset: number) => onChange((ids) => moveTrackId(ids, trackId, offset)),
@@ -73,22 +78,26 @@ export const SortableTrackList = memo(function SortableTrackList({
     <>
       <Caption>{describeList({ soundName, tracks, nextTrackId })}</Caption>
       <View style={styles.list}>
-        <Sortable.Grid
-          data={tracks}
-          renderItem={renderTrack}
-          customHandle
-          scrollableRef={scrollRef}
-          overDrag="vertical"
-          activeItemScale={1.03}
-          inactiveItemOpacity={1}
-          dragActivationDelay={0}
-          enableActiveItemSnap={false}
-          itemEntering={null}
-          itemExiting={null}
-          onDragStart={() => playHaptic('selection')}
-          onDragEnd={({ key, fromIndex, toIndex }) => moveTrack(key, toIndex - fromIndex)}
-        />
+        {isGridMounted && (
+          <Sortable.Grid
+            data={shownTracks}
+            renderItem={renderTrack}
+            customHandle
+            scrollableRef={scrollRef}
+            overDrag="vertical"
+            activeItemScale={1.03}
+            inactiveItemOpacity={1}
+            dragActivationDelay={0}
+            enableActiveItemSnap={false}
+            itemEntering={null}
+            itemExiting={null}
+            onDragStart={() => playHaptic('selection')}
+            onDragEnd={({ key, fromIndex, toIndex }) => moveTrack(key, toIndex - fromIndex)}
+          />
+        )}
       </View>
+      <ShowMoreButton {...paging} />
+      {hiddenNextTrack && <Caption>{`Next: ${hiddenNextTrack.title}`}</Caption>}
     </>
   );
 });

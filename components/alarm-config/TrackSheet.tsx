@@ -13,6 +13,7 @@ import { builtInTracks, type Track } from '@/domain/track';
 import { useSnapshot } from '@/hooks/use-snapshot';
 
 import { Caption } from './Caption';
+import { ShowMoreButton, usePagedTracks } from './ShowMoreButton';
 import type { TrackIdsChangeHandler } from './SortableTrackList';
 import { TrackOption } from './TrackOption';
 import { useTrackPreview } from './use-track-preview';
@@ -76,6 +77,7 @@ interface TrackGroupProps extends Pick<TrackSheetProps, 'trackIds' | 'onChange'>
 }
 
 function TrackGroup({ title, tracks, trackIds, isFull, onChange }: TrackGroupProps): ReactElement {
+  const { shownTracks, ...paging } = usePagedTracks(tracks);
   const { playingTrackId, togglePreview } = useTrackPreview(tracks);
   const toggleTrack = useCallback(
     (trackId: string) =>
@@ -90,7 +92,7 @@ function TrackGroup({ title, tracks, trackIds, isFull, onChange }: TrackGroupPro
     <>
       <Divider style={styles.divider} />
       <Caption>{title}</Caption>
-      {tracks.map((track) => (
+      {shownTracks.map((track) => (
         <TrackOption
           key={track.id}
           track={track}
@@ -101,6 +103,7 @@ function TrackGroup({ title, tracks, trackIds, isFull, onChange }: TrackGroupPro
           onTogglePreview={togglePreview}
         />
       ))}
+      <ShowMoreButton {...paging} />
     </>
   );
 }

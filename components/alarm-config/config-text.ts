@@ -84,7 +84,7 @@ export function summarizeScreenLight(
   if (mode === 'image' && imageUri !== null) {
     return summarizePreAction(screenLight, isImageMissing ? 'Image missing' : 'Image');
   }
-  return summarizePreAction(screenLight, findPresetName(colorHex) ?? 'Custom color');
+  return summarizePreAction(screenLight, findPresetName(colorHex) ?? 'Custom');
 }
 
 export function summarizeFlashLight(flashLight: AlarmConfig['flashLight']): string {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
@@ -37,6 +37,7 @@ interface TimeDialProps {
 export function TimeDial({ scale, value, onChange, onCommit }: TimeDialProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const [isDragging, setIsDragging] = useState(false);
   const dialValues = listDialValues(scale);
   const knob = computeDialPoint(scale, value);
   const isHour = scale.field === 'hour';
@@ -45,12 +46,15 @@ export function TimeDial({ scale, value, onChange, onCommit }: TimeDialProps): R
     .withTestId('time-dial')
     .runOnJS(true)
     .minDistance(DRAG_SLOP)
+    .onStart(() => setIsDragging(true))
     .onUpdate((point) => onChange(computeDialValue(scale, point)))
     .onEnd((point, isCompleted) => {
       if (!isCompleted) return;
       onChange(computeDialValue(scale, point));
       onCommit();
-    });
+    })
+    // A mouse clicks the number on which its drag began, directly after the release.
+    .onFinalize(() => setTimeout(() => setIsDragging(false)));
 
   return (
     <GestureDetector gesture={pan}>
@@ -81,6 +85,7 @@ export function TimeDial({ scale, value, onChange, onCommit }: TimeDialProps): R
               key={`${scale.field}${dialValue}`}
               aria-label={`${dialValue} ${isHour ? 'o’clock' : 'minutes'}`}
               onPress={() => {
+                if (isDragging) return;
                 onChange(dialValue);
                 onCommit();
               }}

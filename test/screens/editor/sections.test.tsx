@@ -7,6 +7,7 @@ import { createAudioFile, createImageFile } from '@/test/fakes/media-files';
 import { createPhone, performAction, renderEditor, WEEKDAYS } from './controls';
 
 const [FIRST_LIGHT, STILL_WATER, OPEN_MEADOW] = GENTLE_TRACK_IDS;
+const FULL_TRACK_IDS = Array.from({ length: 100 }, (_, index) => `track-${index}`);
 
 async function renderSection(title: string, ...editorArgs: Parameters<typeof renderEditor>) {
   const editor = await renderEditor(...editorArgs);
@@ -66,11 +67,17 @@ describe('tracks', () => {
   });
 
   it('refuses more tracks for a full list', async () => {
-    const trackIds = Array.from({ length: 100 }, (_, index) => `track-${index}`);
-    const { app } = await renderSection('Main sound', { mainSound: { trackIds } });
+    const { app } = await renderSection('Main sound', { mainSound: { trackIds: FULL_TRACK_IDS } });
     await app.press('Add tracks');
     expect(screen.getByText('This list is full')).toBeVisible();
     expect(screen.getByLabelText('From this phone')).toBeDisabled();
+  });
+
+  it('shows a long list page by page', async () => {
+    const { app } = await renderSection('Main sound', { mainSound: { trackIds: FULL_TRACK_IDS } });
+    expect(screen.getAllByLabelText(/^Remove/)).toHaveLength(10);
+    await app.press('Show 15 of 90 more');
+    expect(screen.getAllByLabelText(/^Remove/)).toHaveLength(25);
   });
 
   it('keeps Next on its track when an accessibility action moves it', async () => {
