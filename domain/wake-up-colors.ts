@@ -20,27 +20,28 @@ export const IMAGE_SCRIM_OPACITY = 0.6;
 
 /** Every control is opaque, so its contrast does not depend on what is behind it. */
 export interface ControlColors {
-  /** The fill of the dismiss control and of notes. */
+  /** The fill of the dismiss control and of secondary buttons. */
   container: string;
   onContainer: string;
-  /** The keys of the keypad and the progress of a hold, which also carry `onContainer` text. */
+  /** The keys of the keypad, which also carry `onContainer` text. */
   containerHigh: string;
   accent: string;
   onAccent: string;
   snooze: string;
   onSnooze: string;
+  /** Borders, and the progress of a hold, which also carries `onContainer` text. */
   outline: string;
 }
 
 export const NIGHT_CONTROL_COLORS: ControlColors = {
-  container: DARK_COLORS.surfaceContainer,
+  container: DARK_COLORS.surfaceContainerHigh,
   onContainer: DARK_COLORS.onSurface,
-  containerHigh: DARK_COLORS.surfaceContainerHigh,
+  containerHigh: mixColors(DARK_COLORS.surfaceContainerHigh, WHITE, 0.08),
   accent: DARK_COLORS.primary,
   onAccent: DARK_COLORS.onPrimary,
   snooze: DARK_COLORS.secondaryContainer,
   onSnooze: DARK_COLORS.onSecondaryContainer,
-  outline: DARK_COLORS.surfaceContainerHigh,
+  outline: mixColors(DARK_COLORS.surfaceContainerHigh, DARK_COLORS.secondary, 0.2),
 };
 
 /** Returns a dark, saturated shade of `colorHex`. */

@@ -21,7 +21,7 @@ interface KeypadProps {
   onSubmit: () => void;
 }
 
-/** The app's own keypad: the system keyboard would cover Snooze. */
+/** The app's own keypad, because the system keyboard would cover Snooze. */
 export function Keypad({ colors, onDigit, onDelete, onSubmit }: KeypadProps): ReactElement {
   const metrics = useControlMetrics();
   const gap = metrics.gap / 2;

@@ -9,7 +9,7 @@ import { computeFillColor } from '@/domain/wake-up-colors';
 import type { LightImage } from '@/hooks/use-light-image';
 
 /** The level whose fill color the glow has at dawn. */
-const DAWN_GLOW_LEVEL = 0.8;
+const DAWN_GLOW_LEVEL = 0.9;
 
 interface LightProps {
   colorHex: string;
@@ -58,7 +58,7 @@ export function ImageFill({
 /** The sun below the bottom edge of the parent. It brightens ahead of the fill, then turns pale. */
 export function SunGlow({ colorHex, level, durationMs }: LightProps): ReactElement {
   const dawnStyle = useAnimatedOpacity(Math.sqrt(level) * (1 - level ** 4), durationMs);
-  const dayStyle = useAnimatedOpacity(level ** 2, durationMs);
+  const dayStyle = useAnimatedOpacity(level ** 4, durationMs);
   return (
     <>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, dawnStyle]}>

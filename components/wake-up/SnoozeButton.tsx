@@ -63,6 +63,7 @@ export function SnoozeButton({
 const styles = StyleSheet.create({
   button: {
     paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderColor: '#00000026',
     borderRadius: RADII.pill,

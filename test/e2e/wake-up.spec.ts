@@ -54,8 +54,8 @@ test('the second tap on Dismiss does not reach the add button beneath', async ({
   await page.clock.pauseAt(Date.now() + 60_000);
 
   await page.mouse.click(x, y);
-  await expect(addButton).toBeVisible();
-  await page.mouse.click(x, y);
+  const addButtonCenter = await getCenter(addButton);
+  await page.mouse.click(addButtonCenter.x, addButtonCenter.y);
   await page.clock.resume();
 
   await expectDismissed(page);

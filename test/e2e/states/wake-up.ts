@@ -60,7 +60,7 @@ async function startTest(page: Page, elapsedMs: number, overrides: AlarmOverride
   await expectText(page, 'Stop test');
 }
 
-const use12HourFormat = (page: Page): Promise<void> =>
+const select12HourFormat = (page: Page): Promise<void> =>
   page.evaluate(() => window.simulator.services.updateSettings({ use24h: false }));
 
 defineStates({
@@ -70,7 +70,7 @@ defineStates({
   },
 
   'wake-up-light-late-longest-content': async (page) => {
-    await use12HourFormat(page);
+    await select12HourFormat(page);
     const trackId = await page.evaluate(
       (title) => window.simulator.addTrack(title),
       LONG_TRACK_TITLE,
@@ -119,7 +119,7 @@ defineStates({
   'wake-up-night': (page) => ringAt(page, '07:00', { screenLight: { enabled: false } }),
 
   'wake-up-battery-deferred': async (page) => {
-    await use12HourFormat(page);
+    await select12HourFormat(page);
     await page.evaluate(() => window.simulator.setBattery({ levelPct: 12 }));
     await ringAt(page, '07:00', {
       preAlarm: { enabled: true },
