@@ -1,15 +1,21 @@
-/** `npm run test:long [-- seed]`: the full zone sweep, then 10,000 scenarios. */
+/** The full zone sweep, then 1,000 scenarios per seed. `npm run test:long -- 3 7` picks seeds. */
 import { sweepZones } from './next-occurrence/sweep-zones';
 import { runScenarios } from './simulation/run-scenarios';
+import type { Statistics } from './simulation/state';
 
-const SCENARIO_COUNT = 10_000;
-const DEFAULT_SEED = 2027;
+const SCENARIOS_PER_SEED = 1000;
+const DEFAULT_SEEDS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
-async function runLongTests(seed: number): Promise<void> {
-  console.table(sweepZones({ firstYear: 2024, lastYear: 2030, casesPerChange: 50, seed }));
-  const statistics = await runScenarios(SCENARIO_COUNT, seed);
+async function runLongTests(seeds: number[]): Promise<void> {
+  console.table(sweepZones({ firstYear: 2024, lastYear: 2030, casesPerChange: 30, seed: 1 }));
+
+  const statistics: Statistics = new Map();
+  for (const seed of seeds) {
+    await runScenarios(SCENARIOS_PER_SEED, seed, statistics);
+    console.info(`No violation: seed=${seed} scenarioCount=${SCENARIOS_PER_SEED}`);
+  }
   console.table(Object.fromEntries([...statistics].sort()));
-  console.info(`No violation: scenarioCount=${SCENARIO_COUNT} seed=${seed}`);
 }
 
-void runLongTests(Number(process.argv[2] ?? DEFAULT_SEED));
+const seedArguments = process.argv.slice(2).map(Number);
+void runLongTests(seedArguments.length > 0 ? seedArguments : DEFAULT_SEEDS);

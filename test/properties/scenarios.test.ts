@@ -51,7 +51,9 @@ function listAbsentEventNames(statistics: Statistics): string[] {
 
 describe('random scenarios on the simulated phone', () => {
   it('violate no invariant while reaching every kind of ring and fault', async () => {
-    const statistics = await runScenarios(SCENARIO_COUNT, SEED);
+    const statistics: Statistics = new Map();
+
+    await runScenarios(SCENARIO_COUNT, SEED, statistics);
 
     expect(listAbsentEventNames(statistics)).toEqual([]);
   });

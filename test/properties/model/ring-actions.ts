@@ -52,6 +52,13 @@ export function stopPreActions(model: Model, alarm: EnabledAlarm): void {
   dropDuePreActions(model);
 }
 
+/** Stop on the fallback tone's notification ends the occurrence as soon as the app next runs. */
+export function recordFallbackStop(model: Model, alarm: EnabledAlarm): void {
+  for (const { occurrence } of listSameMinuteAlarms(model, alarm)) {
+    occurrence.isFallbackStopped = true;
+  }
+}
+
 export function pressVolumeKey(model: Model, alarm: EnabledAlarm): void {
   if (alarm.options.volumeKeyAction === 'snooze') snoozeAlarm(model, alarm);
   if (alarm.options.volumeKeyAction === 'dismiss') dismissAlarm(model, alarm);

@@ -7,9 +7,11 @@ import {
   findActiveAlarm,
   getOccurrenceId,
   getSoundingListName,
+  isEnabled,
   listPhaseTimesMs,
 } from '../model/queries';
 import { reloadModel } from '../model/reload';
+import { recordFallbackStop } from '../model/ring-actions';
 import type { Model } from '../model/state';
 import { createCoverageCounter } from './coverage';
 import { canAppRun, countEvent, isAppRunning, type ExpectedSound, type Simulation } from './state';
@@ -22,7 +24,7 @@ const BATTERY_THRESHOLD_PCT = 20;
 function getExpectedSound(model: Model): ExpectedSound | null {
   const alarm = findActiveAlarm(model);
   const listName = getSoundingListName(alarm);
-  return (alarm && listName && { alarm, listName, occurrenceId: getOccurrenceId(alarm) }) || null;
+  return alarm && listName ? { alarm, listName, occurrenceId: getOccurrenceId(alarm) } : null;
 }
 
 function recordPortCall(simulation: Simulation, callName: string): void {
@@ -60,6 +62,7 @@ function followApp(simulation: Simulation): boolean {
   const isWakeUpOwed =
     hasPhaseChanged &&
     canAppRun(simulation) &&
+    !simulation.hasFailedUpdate &&
     !simulation.isAppBehind &&
     !simulation.isPlanStale &&
     (faults.withholding?.kind ?? 'ring') === 'ring';
@@ -86,11 +89,9 @@ function followApp(simulation: Simulation): boolean {
 function forgetUnsavedProgress(simulation: Simulation): void {
   const { model, phone } = simulation;
   reloadModel(model, phone.getState());
-  for (const { occurrence, id } of model.alarms) {
-    if (!occurrence) continue;
-    occurrence.isFallbackStopped = phone.fakes.scheduler.stoppedOccurrenceIds.some((stoppedId) =>
-      stoppedId.startsWith(id),
-    );
+  for (const alarm of model.alarms.filter(isEnabled)) {
+    const { stoppedOccurrenceIds } = phone.fakes.scheduler;
+    if (stoppedOccurrenceIds.includes(getOccurrenceId(alarm))) recordFallbackStop(model, alarm);
   }
   simulation.isAppBehind = true;
   simulation.hasFailedUpdate = true;

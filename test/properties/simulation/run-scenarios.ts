@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findActiveAlarm, listOpenAlarms, listPhaseTimesMs } from '../model/queries';
 import { scenarioArbitrary, type Morning, type Scenario, type Step } from '../scenario';
@@ -67,12 +67,10 @@ export async function runScenario(scenario: Scenario, statistics: Statistics): P
   for (const morning of scenario.mornings) await runMorning(simulation, observe, morning);
 }
 
-/** Rejects with a minimal counterexample if a scenario violates an invariant. */
-export async function runScenarios(scenarioCount: number, seed: number): Promise<Statistics> {
-  const statistics: Statistics = new Map();
+/** Adds to `statistics`, and rejects with a minimal counterexample if an invariant is violated. */
+export async function runScenarios(scenarioCount: number, seed: number, statistics: Statistics) {
   const property = fc.asyncProperty(scenarioArbitrary, (scenario) =>
     runScenario(scenario, statistics),
   );
   await fc.assert(property, { numRuns: scenarioCount, seed, unbiased: true });
-  return statistics;
 }

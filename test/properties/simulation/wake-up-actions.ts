@@ -3,14 +3,14 @@ import assert from 'node:assert/strict';
 
 import type { Services } from '@/services/create-services';
 
+import { findActiveAlarm, getOccurrenceId, isEnabled, isPerceptible } from '../model/queries';
 import {
-  findActiveAlarm,
-  getOccurrenceId,
-  isEnabled,
-  isPerceptible,
-  listSameMinuteAlarms,
-} from '../model/queries';
-import { dismissAlarm, pressVolumeKey, snoozeAlarm, stopPreActions } from '../model/ring-actions';
+  dismissAlarm,
+  pressVolumeKey,
+  recordFallbackStop,
+  snoozeAlarm,
+  stopPreActions,
+} from '../model/ring-actions';
 import type { WakeUpAction } from '../scenario';
 import { openApp, runAction } from './app-actions';
 import { createDraft } from './edit-actions';
@@ -26,9 +26,7 @@ async function stopFallbackTone(simulation: Simulation): Promise<void> {
     .filter(isEnabled)
     .find((candidate) => getOccurrenceId(candidate) === entry?.occurrenceId);
   if (!alarm) return;
-  for (const { occurrence } of listSameMinuteAlarms(model, alarm)) {
-    occurrence.isFallbackStopped = true;
-  }
+  recordFallbackStop(model, alarm);
   countEvent(simulation, 'fallback tone stopped');
   await phone.stopFallbackTone();
 }
