@@ -11,8 +11,6 @@ const STATE_FILES = 'states/*.ts';
 
 export default defineConfig<PreviewOptions>({
   testDir: 'test/e2e',
-  // Concurrent runs would delete each other's output.
-  outputDir: `test-results/${(process.env.RUN_ID ??= String(process.pid))}`,
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

@@ -29,6 +29,17 @@ test('a reboot in the middle of a ramp resumes at the same volume', async ({ pag
   await expect(page.getByRole('meter', { name: 'Volume' })).toContainText('10 %');
 });
 
+test('a faster clock reaches the alarm, which its notification snoozes', async ({ page }) => {
+  await page.evaluate(() => window.frames[0]?.simulator.setTime('2027-01-13T06:29:50'));
+  await page.getByRole('button', { name: '10×' }).click();
+  const notifications = page.getByRole('region', { name: 'Notifications' });
+
+  await notifications.getByRole('button', { name: 'Snooze 5 min' }).click();
+
+  await expect(notifications).toContainText('Snoozing');
+  await expect(page.getByRole('meter', { name: 'Volume' })).toContainText('Silent');
+});
+
 test('a reset deletes the alarms', async ({ page }) => {
   page.on('dialog', (dialog) => dialog.accept());
 
