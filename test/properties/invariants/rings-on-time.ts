@@ -1,7 +1,8 @@
 /** While an occurrence is due or its music should play, silence lasts no longer than its bound. */
 import assert from 'node:assert/strict';
 
-import { listDueAlarms } from '../model/queries';
+import { getOccurrenceId, listDueAlarms, listSameMinuteAlarms } from '../model/queries';
+import type { EnabledAlarm } from '../model/state';
 import {
   countEvent,
   isSoundDamaged,
@@ -28,6 +29,15 @@ export function createRingsOnTimeInvariant(simulation: Simulation): Invariant {
   const { clock, audio, scheduler, ticker } = phone.fakes;
   let silence: { sinceMs: number; cause: SilenceCause; isMusic: boolean } | null = null;
   let wasRingAudible = false;
+  /** When the fallback tone of each occurrence that has sounded it times out. */
+  const toneTimeoutsMs = new Map<string, number>();
+
+  /** A late start that was killed before it told the system does not extend the tone's 10 min. */
+  function isSoundOwed(alarm: EnabledAlarm): boolean {
+    const hasToneTimedOut = (member: EnabledAlarm) =>
+      (toneTimeoutsMs.get(getOccurrenceId(member)) ?? Infinity) <= clock.nowMs;
+    return !simulation.hasFailedUpdate || !listSameMinuteAlarms(model, alarm).some(hasToneTimedOut);
+  }
 
   /** A ring trigger exists for T and for a snooze, but not for the turn of a waiting alarm. */
   function areTriggersWithheld(): boolean {
@@ -55,13 +65,16 @@ export function createRingsOnTimeInvariant(simulation: Simulation): Invariant {
       );
     }
 
-    const isRingDue = !simulation.isPlanStale && listDueAlarms(model, clock.nowMs).length > 0;
+    const isRingDue =
+      !simulation.isPlanStale && listDueAlarms(model, clock.nowMs).some(isSoundOwed);
     const isMusicDue =
       observation.isAppAccountable &&
       observation.expectedSound?.listName === 'preAlarm' &&
       !audio.isFailing;
     const isPlayerAudible = listPlayingPlayers(simulation).some((player) => player.isAudible());
-    const isAudible = isPlayerAudible || scheduler.findSoundingFallback() !== undefined;
+    const fallback = scheduler.findSoundingFallback();
+    if (fallback) toneTimeoutsMs.set(fallback.occurrenceId, fallback.expiresAtMs);
+    const isAudible = isPlayerAudible || fallback !== undefined;
     wasRingAudible = isRingDue && (wasRingAudible || isPlayerAudible);
 
     if (silence && (isAudible || silence.isMusic === isRingDue)) {
