@@ -48,7 +48,7 @@ const LOCAL_DATE_METHODS = ['FullYear', 'Month', 'Date', 'Day', 'Hours', 'Minute
 const restrictImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 module.exports = defineConfig([
-  globalIgnores(['android', '**/dist', '**/.expo', 'coverage', 'reports', '.stryker-tmp']),
+  globalIgnores(['android', '**/dist', '**/.expo']),
   expoConfig,
   {
     files: ['**/*.ts', '**/*.tsx'],

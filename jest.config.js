@@ -1,5 +1,4 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
-const modulePathIgnorePatterns = ['<rootDir>/.stryker-tmp'];
 
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
@@ -7,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@notifee',
   '@shopify/flash-list',
-  'reanimated-color-picker',
   'standard-navigation',
 ];
 
@@ -18,7 +16,6 @@ const nodeProject = {
   testPathIgnorePatterns: ['<rootDir>/test/(adapters|screens)/'],
   transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', isNodeEnv: true } }] },
   moduleNameMapper,
-  modulePathIgnorePatterns,
 };
 
 const androidProject = {
@@ -28,7 +25,6 @@ const androidProject = {
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   moduleNameMapper,
-  modulePathIgnorePatterns,
 };
 
 const screensProject = {
