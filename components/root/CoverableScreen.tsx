@@ -1,11 +1,18 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useIsCovered } from '@/components/ui/CoveredProvider';
 import { BLACK } from '@/domain/color-contrast';
 
-const FADE_DURATION_MS = 400;
+/** Lasts through Android's transition back to the lock screen. */
+const FADE_DELAY_MS = 400;
+const FADE_DURATION_MS = 200;
 
 /**
  * Keeps `children` mounted, but invisible and unreachable, while the wake-up screen is shown. The
@@ -18,7 +25,7 @@ export function CoverableScreen({ children }: { children: ReactNode }): ReactEle
 
   useEffect(() => {
     if (isCovered) return;
-    const timeoutId = setTimeout(() => setIsCoverMounted(false), FADE_DURATION_MS);
+    const timeoutId = setTimeout(() => setIsCoverMounted(false), FADE_DELAY_MS + FADE_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [isCovered]);
 
@@ -38,7 +45,9 @@ export function CoverableScreen({ children }: { children: ReactNode }): ReactEle
 
 function Cover({ isOpaque }: { isOpaque: boolean }): ReactElement {
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: isOpaque ? 1 : withTiming(0, { duration: FADE_DURATION_MS }),
+    opacity: isOpaque
+      ? 1
+      : withDelay(FADE_DELAY_MS, withTiming(0, { duration: FADE_DURATION_MS }), ReduceMotion.Never),
   }));
   return <Animated.View style={[StyleSheet.absoluteFill, styles.cover, fadeStyle]} />;
 }
