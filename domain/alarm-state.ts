@@ -8,7 +8,7 @@ export interface StoredState {
   alarms: Alarm[];
   /** The imported tracks. Built-in tracks are not stored. */
   tracks: Track[];
-  /** At most one per alarm: its open session, or else the one that ended last. */
+  /** At most one per alarm: its open session, or else one that ended in the last day. */
   ringSessions: RingSession[];
   settings: Settings;
 }

@@ -6,8 +6,14 @@ const MAX_CHANNEL = 255;
 const ADJUSTMENT_STEP_COUNT = 20;
 
 /** Returns red, green and blue, each from 0 to 1. */
-function parseChannels(colorHex: string): number[] {
+export function parseChannels(colorHex: string): number[] {
   return [1, 3, 5].map((index) => parseInt(colorHex.slice(index, index + 2), 16) / MAX_CHANNEL);
+}
+
+/** Returns `#RRGGBB` for red, green and blue, each from 0 to 1. */
+export function formatChannels(channels: readonly number[]): string {
+  const bytes = channels.map((channel) => Math.round(channel * MAX_CHANNEL));
+  return `#${bytes.map((byte) => byte.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
 }
 
 /** Applies `transform` to each channel (0-1) of `colorHex`. */
@@ -15,10 +21,7 @@ export function mapChannels(
   colorHex: string,
   transform: (channel: number, index: number) => number,
 ): string {
-  const bytes = parseChannels(colorHex).map((channel, index) =>
-    Math.round(transform(channel, index) * MAX_CHANNEL),
-  );
-  return `#${bytes.map((byte) => byte.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
+  return formatChannels(parseChannels(colorHex).map(transform));
 }
 
 /** Returns the color that results from drawing `overlayHex` at `opacity` (0-1) over `baseHex`. */

@@ -1,7 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
-import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
-import { getISODay } from 'date-fns/getISODay';
 
 import { DAY_MS, MINUTE_MS } from './durations';
 
@@ -25,18 +23,9 @@ export function convertTimestampToWallClock(timestampMs: number, zone: TimeZone)
   return new UTCDate(timestampMs + zone.getUtcOffsetMinutes(timestampMs) * MINUTE_MS);
 }
 
-/** Returns the local date at `timestampMs`, as `yyyy-MM-dd`. */
-export function getLocalDate(timestampMs: number, zone: TimeZone): string {
-  return formatISO(convertTimestampToWallClock(timestampMs, zone), { representation: 'date' });
-}
-
-export function addLocalDays(localDate: string, dayCount: number): string {
-  return formatISO(addDays(new UTCDate(localDate), dayCount), { representation: 'date' });
-}
-
-/** Returns 0 for Monday up to 6 for Sunday. */
-export function getWeekdayIndex(localDate: string): number {
-  return getISODay(new UTCDate(localDate)) - 1;
+/** Returns the date of `wallClock` as `yyyy-MM-dd`. */
+export function formatLocalDate(wallClock: UTCDate): string {
+  return formatISO(wallClock, { representation: 'date' });
 }
 
 /**

@@ -1,12 +1,16 @@
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
+
 import { isRepeating, type Alarm } from './alarm';
 import { DAY_MS } from './durations';
 import {
-  addLocalDays,
   convertLocalTimeToTimestamp,
-  getLocalDate,
-  getWeekdayIndex,
+  convertTimestampToWallClock,
+  formatLocalDate,
   type TimeZone,
 } from './local-time';
+
+const DAYS_PER_WEEK = 7;
 
 export interface Occurrence {
   localDate: string;
@@ -29,13 +33,14 @@ export function getNextOccurrence(
   excludedDates: readonly (string | null)[] = [],
 ): Occurrence {
   // The search starts a day early, because a DST gap can move an occurrence past midnight.
-  let localDate = getLocalDate(afterMs - DAY_MS, zone);
-  while (true) {
-    const isAlarmDay = !isRepeating(alarm) || alarm.repeatDays.includes(getWeekdayIndex(localDate));
-    if (isAlarmDay && !excludedDates.includes(localDate)) {
-      const atMs = convertLocalTimeToTimestamp(localDate, alarm, zone);
-      if (atMs > afterMs) return { localDate, atMs };
-    }
-    localDate = addLocalDays(localDate, 1);
+  const firstDay = convertTimestampToWallClock(afterMs - DAY_MS, zone);
+  const firstWeekdayIndex = getISODay(firstDay) - 1;
+  for (let dayCount = 0; ; dayCount++) {
+    const weekdayIndex = (firstWeekdayIndex + dayCount) % DAYS_PER_WEEK;
+    if (isRepeating(alarm) && !alarm.repeatDays.includes(weekdayIndex)) continue;
+
+    const localDate = formatLocalDate(addDays(firstDay, dayCount));
+    const atMs = convertLocalTimeToTimestamp(localDate, alarm, zone);
+    if (atMs > afterMs && !excludedDates.includes(localDate)) return { localDate, atMs };
   }
 }

@@ -2,7 +2,7 @@
 import type { Alarm } from './alarm';
 import { getPreActionLeadMs, scheduleAlarm } from './alarm-schedule';
 import { findRingSession, type AlarmState } from './alarm-state';
-import { PRELOAD_LEAD_MS, RING_TIMEOUT_MS } from './durations';
+import { DAY_MS, PRELOAD_LEAD_MS, RING_TIMEOUT_MS } from './durations';
 import type { TimeContext } from './local-time';
 import { createOccurrenceId } from './occurrence';
 import {
@@ -93,7 +93,8 @@ export function syncAlarm(
   const mainAtMs = alarm.nextFireAt;
   const leadMs = Math.max(getPreActionLeadMs(alarm), PRELOAD_LEAD_MS);
   if (occurrenceId === null || mainAtMs === null || nowMs < mainAtMs - leadMs) {
-    return { alarm, session: session && !isOpen(session) ? session : undefined };
+    const isRecentlyEnded = session && !isOpen(session) && nowMs - session.scheduledMainAt < DAY_MS;
+    return { alarm, session: isRecentlyEnded ? session : undefined };
   }
 
   if (session && isOpen(session) && session.occurrenceId === occurrenceId) {

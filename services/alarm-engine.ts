@@ -98,7 +98,11 @@ export function createAlarmEngine(ports: Ports, snapshots: SnapshotStore): Alarm
     const loadedState = await loadState();
     const context = await readAdvanceContext();
     const before = advanceRingSessions(loadedState, context);
-    const after = advanceRingSessions(transition(before.state, context), context);
+    const changedState = transition(before.state, context);
+    const after =
+      changedState === before.state
+        ? { state: changedState, missedRings: [] }
+        : advanceRingSessions(changedState, context);
     const state = advanceTestRun(after.state, context.nowMs);
     if (editedCollection) await saveEdit(state, editedCollection);
 

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/spacing';
 import { formatCountdown, formatDate, formatTimeOfDay, formatTimeParts } from '@/domain/format';
-import { addLocalDays, getLocalDate, type TimeOfDay } from '@/domain/local-time';
+import { convertTimestampToWallClock, type TimeOfDay } from '@/domain/local-time';
 
 import type { TimedForecast } from './use-draft-forecast';
 
@@ -16,10 +17,12 @@ interface TimeButtonProps {
 }
 
 function formatRingDay({ mainAtMs, time }: TimedForecast): string {
-  const today = getLocalDate(time.nowMs, time);
-  const ringDate = getLocalDate(mainAtMs, time);
-  if (ringDate === today) return 'Today';
-  return ringDate === addLocalDays(today, 1) ? 'Tomorrow' : formatDate(mainAtMs, time, 'weekday');
+  const dayCount = differenceInCalendarDays(
+    convertTimestampToWallClock(mainAtMs, time),
+    convertTimestampToWallClock(time.nowMs, time),
+  );
+  if (dayCount === 0) return 'Today';
+  return dayCount === 1 ? 'Tomorrow' : formatDate(mainAtMs, time, 'weekday');
 }
 
 function describeNextRing(forecast: TimedForecast): string {

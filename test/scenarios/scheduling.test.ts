@@ -124,6 +124,13 @@ describe('an occurrence that has ended', () => {
     expect(phone.getAlarm(alarmId)?.nextFireAt).toBe(phone.parseTime('2027-01-16T07:00'));
   });
 
+  it('loses its ring session after a day', async () => {
+    const { phone } = await createRingingPhone({ repeatDays: [] });
+    await phone.advanceClockTo('2027-01-14T07:00');
+    await phone.openApp();
+    expect(phone.getState().ringSessions).toEqual([]);
+  });
+
   it('is pruned after 14 more', async () => {
     const { phone, alarmId } = await createPhoneWithAlarm();
     await ringAndDismiss(phone, ...Array.from({ length: 18 }, (_, index) => 13 + index));
