@@ -4,7 +4,7 @@ import { endPendingOccurrence } from './alarm-schedule';
 import { putAlarm, putRingSession, type AlarmState } from './alarm-state';
 import { MINUTE_MS, RING_TIMEOUT_MS } from './durations';
 import type { TimeContext } from './local-time';
-import { findActiveRing, findRing, listRings, listSameMinuteAlarms } from './ring-selection';
+import { findRing, listRings, listSameMinuteAlarms } from './ring-selection';
 import {
   countRemainingSnoozes,
   hasRung,
@@ -120,17 +120,4 @@ export function stopPreActions(
   if (!ring || hasRung(ring.session)) return state;
   const stoppedState = putRingSession(state, { ...ring.session, isStoppedEarly: true });
   return { ...dropDuePreActions(stoppedState, time.nowMs), openedOccurrenceId: null };
-}
-
-export function applyVolumeKey(state: AlarmState, time: TimeContext): AlarmState {
-  const ring = findActiveRing(listRings(state), time.nowMs);
-  if (ring?.session.state !== 'main') return state;
-  switch (ring.alarm.dismissConfig.volumeKeyAction) {
-    case 'snooze':
-      return snoozeRing(state, ring.session.occurrenceId, time);
-    case 'dismiss':
-      return dismissRing(state, ring.session.occurrenceId, time);
-    case 'none':
-      return state;
-  }
 }

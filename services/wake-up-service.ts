@@ -1,6 +1,7 @@
 import type { AlarmDraft } from '@/domain/alarm';
-import { applyVolumeKey, dismissRing, snoozeRing, stopPreActions } from '@/domain/ring-transitions';
+import { dismissRing, snoozeRing, stopPreActions } from '@/domain/ring-transitions';
 import { startTestRun } from '@/domain/test-run';
+import { applyVolumeKey } from '@/domain/volume-key';
 
 import type { AlarmEngine } from './alarm-engine';
 
