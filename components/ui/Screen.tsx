@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
@@ -13,11 +14,12 @@ interface ScreenProps {
 
 /** The root of a route. It pads for the keyboard, which does not resize an edge-to-edge window. */
 export function Screen({ edges, children }: ScreenProps): ReactElement {
-  const { isDark } = useTheme();
+  const barStyle = useTheme().isDark ? 'light' : 'dark';
   const styles = useStyles(createStyles);
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       <SafeAreaView edges={edges} style={styles.content}>
         {children}
       </SafeAreaView>

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -45,6 +46,7 @@ export function WakeUpScene({ view, topBar, children }: WakeUpSceneProps): React
   return (
     <View role="main" style={[styles.scene, { paddingTop: insets.top }]}>
       <StatusBar style={isTextDark ? 'dark' : 'light'} />
+      <NavigationBar style="light" />
       {fill && (image ? <ImageFill {...fill} image={image} /> : <ColorFill {...fill} />)}
       {isOverImage && <View style={[styles.statusBarScrim, { height: insets.top }]} />}
       {topBar}
