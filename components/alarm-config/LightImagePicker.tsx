@@ -63,7 +63,11 @@ export function LightImagePicker({
         </View>
       )}
       <View style={styles.actions}>
-        {isImporting && <ActivityIndicator aria-label="Adding image" color={colors.primary} />}
+        {isImporting && (
+          <View accessible role="progressbar" aria-label="Adding image">
+            <ActivityIndicator aria-hidden color={colors.primary} />
+          </View>
+        )}
         <Button
           variant="tonal"
           size="small"

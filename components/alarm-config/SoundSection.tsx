@@ -37,7 +37,7 @@ export function SoundSection({
     [onChangeList],
   );
   const trackImport = useTrackImport(trackIds.length, changeTrackIds);
-  const missingWarning = tracks.some((track) => track.missing) ? 'Missing track' : undefined;
+  const missingWarning = tracks.some((track) => track.missing) ? 'Track missing' : undefined;
 
   return (
     <>

@@ -42,7 +42,9 @@ export const TrackOption = memo(function TrackOption({
         onPress={() => onToggle(track.id)}
         style={styles.option}
       >
-        <TrackLabels track={track} />
+        <View aria-hidden style={styles.labels}>
+          <TrackLabels track={track} />
+        </View>
         <View style={[styles.checkbox, isSelected && styles.checkedBox]}>
           {isSelected && <Icon name="check" size={16} color="onPrimary" />}
         </View>
@@ -55,6 +57,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
     option: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    labels: { flex: 1, flexDirection: 'row' },
     checkbox: {
       width: 24,
       height: 24,

@@ -18,7 +18,7 @@ const WEEKDAY_NAMES = [
 ];
 /** The space between a chip and the edge of its target. */
 const CHIP_INSET = 3;
-const ROW_MARGIN = SPACING.lg - 2 * CHIP_INSET;
+const ROW_MARGIN = SPACING.lg - CHIP_INSET;
 
 interface DayChipsProps {
   repeatDays: number[];
@@ -69,8 +69,8 @@ export const DayChips = memo(function DayChips({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -2 * CHIP_INSET },
-    wrappedRow: { flexWrap: 'wrap', marginHorizontal: -CHIP_INSET },
+    row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -CHIP_INSET },
+    wrappedRow: { flexWrap: 'wrap' },
     rowTarget: { flex: 1, padding: CHIP_INSET },
     wrappedTarget: { width: '25%', padding: CHIP_INSET },
     chip: {

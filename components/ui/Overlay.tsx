@@ -16,7 +16,7 @@ import { useStyles, type Theme } from '@/hooks/use-theme';
 
 export interface OverlayProps {
   isOpen: boolean;
-  /** The accessible name of the window. */
+  /** Shown as the heading, and given to the modal as its accessible name. */
   title: string;
   /** Called on hardware back and on a tap outside the content. */
   onClose: () => void;
@@ -31,13 +31,13 @@ export function Overlay({
   onClose,
   style,
   children,
-}: OverlayProps & { style: StyleProp<ViewStyle> }): ReactElement {
+}: OverlayProps & { style: StyleProp<ViewStyle> }): ReactElement | null {
   const styles = useStyles(createStyles);
   const isCovered = useIsCovered();
   const isMotionReduced = useReducedMotion();
+  if (!isOpen || isCovered) return null;
   return (
     <Modal
-      visible={isOpen && !isCovered}
       aria-label={title}
       animationType={isMotionReduced ? 'none' : 'fade'}
       transparent

@@ -32,6 +32,8 @@ export function Text({
   const fontFamily = FONT_FAMILIES[weight ?? defaultWeight];
   return (
     <NativeText
+      // Android caps only the font size, and would still scale line height and letter spacing.
+      allowFontScaling={maxFontScale !== 1}
       maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,

@@ -24,7 +24,7 @@ function scaleTextProps(props: TextProps, fontScale: number): TextProps {
   const style = [
     props.style,
     fontSize ? { fontSize: fontSize * scale } : null,
-    lineHeight ? { lineHeight: lineHeight * scale } : null,
+    lineHeight ? { lineHeight: lineHeight * fontScale } : null,
   ];
   return { ...props, style };
 }

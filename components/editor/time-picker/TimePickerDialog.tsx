@@ -137,16 +137,18 @@ export function TimePickerDialog({
           renderField={renderField}
           onChange={entry.setTimeOfDay}
         />
-        <Text
-          aria-live="polite"
-          variant="bodySmall"
-          weight="medium"
-          color={errorMessage === null ? 'primary' : 'error'}
-          isTabular
-          style={styles.status}
-        >
-          {errorMessage ?? `Rings in ${formatCountdown((snoozeEndsAtMs ?? mainAtMs) - time.nowMs)}`}
-        </Text>
+        <View aria-live="polite" collapsable={false}>
+          <Text
+            variant="bodySmall"
+            weight="medium"
+            color={errorMessage === null ? 'primary' : 'error'}
+            isTabular
+            style={styles.status}
+          >
+            {errorMessage ??
+              `Rings in ${formatCountdown((snoozeEndsAtMs ?? mainAtMs) - time.nowMs)}`}
+          </Text>
+        </View>
       </View>
       {typedText === null && (
         <TimeDial
