@@ -13,7 +13,9 @@ import { test } from './fixtures';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 /** Longer than the app's transitions, which run on animation frames and cannot be awaited. */
-const TRANSITION_MS = 400;
+const TRANSITION_MS = 700;
+/** Lets the app render again after the color scheme has changed. */
+const RENDER_MS = 200;
 const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /**
@@ -40,10 +42,11 @@ export function defineStates(states: Record<string, EnterState>): void {
   for (const [name, enterState] of Object.entries(states)) {
     test(name, async ({ page, screenshotDirectory }) => {
       await enterState(page);
+      await page.waitForTimeout(TRANSITION_MS);
 
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(TRANSITION_MS);
+        await page.waitForTimeout(RENDER_MS);
         if (screenshotDirectory) {
           await page.screenshot({ path: `${screenshotDirectory}/${name}-${colorScheme}.png` });
         } else {

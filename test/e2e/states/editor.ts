@@ -43,14 +43,12 @@ async function openTimePicker(page: Page): Promise<void> {
 
 async function openTrackList(page: Page, title = 'Morning piano'): Promise<void> {
   const trackIds = await page.evaluate(async (trackTitle) => {
-    const { addTrack, services } = window.simulator;
-    const ids = ['builtin:first-light', await addTrack(trackTitle), await addTrack('Forest rain')];
-    // The browser can replay a deleted file from memory, so the failure uses an unknown URI.
-    const track = services.getSnapshot().state.tracks.at(-1)!;
-    await new Promise<void>((resolve) =>
-      services.trackPreview.start({ ...track, uri: `${track.uri}.deleted` }, resolve),
-    );
-    return ids;
+    const { addTrack } = window.simulator;
+    const importedIds = [
+      await addTrack(trackTitle),
+      await addTrack('Forest rain', { isMissing: true }),
+    ];
+    return ['builtin:first-light', ...importedIds];
   }, title);
   await openEditor(page, { preAlarm: { ...WORK_ALARM.preAlarm, trackIds, nextTrackIndex: 1 } });
   await openSection(page, 'Pre-alarm sound');
