@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '@/constants/colors';
@@ -31,8 +31,17 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
+/** All instances of a component share its styles, so that a mount creates none. */
+const stylesByFactory = new Map<unknown, Map<Theme, unknown>>();
+
+function getStyles<Styles>(createStyles: (theme: Theme) => Styles, theme: Theme): Styles {
+  const stylesByTheme = stylesByFactory.get(createStyles) ?? new Map<Theme, unknown>();
+  stylesByFactory.set(createStyles, stylesByTheme);
+  if (!stylesByTheme.has(theme)) stylesByTheme.set(theme, createStyles(theme));
+  return stylesByTheme.get(theme) as Styles;
+}
+
 /** Returns the current theme's styles. `createStyles` must be a module-level function. */
 export function useStyles<Styles>(createStyles: (theme: Theme) => Styles): Styles {
-  const theme = useTheme();
-  return useMemo(() => createStyles(theme), [createStyles, theme]);
+  return getStyles(createStyles, useTheme());
 }

@@ -1,10 +1,11 @@
-import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP } from '@/constants/spacing';
 import type { AlarmConfig } from '@/domain/alarm';
 import type { TimeOfDay } from '@/domain/local-time';
 import { useServices } from '@/hooks/use-services';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 
 import { DismissSection } from './DismissSection';
 import { FlashLightSection } from './FlashLightSection';
@@ -47,22 +48,15 @@ function useSectionProps<Name extends keyof AlarmConfig>(
   name: Name,
   { config, onChange }: AlarmConfigSectionsProps,
 ): SectionProps<Name> {
-  const onChangeRef = useRef(onChange);
-  useLayoutEffect(() => {
-    onChangeRef.current = onChange;
-  });
-  const changeSection = useCallback<SectionProps<Name>['onChange']>(
-    (changes) =>
-      onChangeRef.current((current) => ({
-        ...current,
-        [name]: {
-          ...current[name],
-          ...(typeof changes === 'function' ? changes(current[name]) : changes),
-        },
-      })),
-    [name],
-  );
-  return { value: config[name], onChange: changeSection };
+  const changeSection: SectionProps<Name>['onChange'] = (changes) =>
+    onChange((current) => ({
+      ...current,
+      [name]: {
+        ...current[name],
+        ...(typeof changes === 'function' ? changes(current[name]) : changes),
+      },
+    }));
+  return { value: config[name], onChange: useStableCallback(changeSection) };
 }
 
 const styles = StyleSheet.create({ sections: { gap: CARD_GAP } });

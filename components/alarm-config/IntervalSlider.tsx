@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { SliderRow } from '@/components/ui/SliderRow';
 import { INTERVAL_MIN_RANGE } from '@/domain/limits';
@@ -10,7 +10,10 @@ interface IntervalSliderProps {
   onChange: (changes: { intervalMin: number }) => void;
 }
 
-export function IntervalSlider({ intervalMin, onChange }: IntervalSliderProps): ReactElement {
+export const IntervalSlider = memo(function IntervalSlider({
+  intervalMin,
+  onChange,
+}: IntervalSliderProps): ReactElement {
   return (
     <SliderRow
       label="Starts before the alarm"
@@ -20,4 +23,4 @@ export function IntervalSlider({ intervalMin, onChange }: IntervalSliderProps): 
       onChange={(nextIntervalMin) => onChange({ intervalMin: nextIntervalMin })}
     />
   );
-}
+});

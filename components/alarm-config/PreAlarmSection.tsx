@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 
 import type { TimeOfDay } from '@/domain/local-time';
 
@@ -14,6 +14,11 @@ export const PreAlarmSection = memo(function PreAlarmSection({
   onChange,
   mainTime,
 }: SectionProps<'preAlarm'> & { mainTime?: TimeOfDay }): ReactElement {
+  const changeStartVolume = useCallback(
+    (startVolume: number) => onChange({ startVolume }),
+    [onChange],
+  );
+  const changeEndVolume = useCallback((endVolume: number) => onChange({ endVolume }), [onChange]);
   return (
     <SoundSection
       icon="music"
@@ -26,16 +31,8 @@ export const PreAlarmSection = memo(function PreAlarmSection({
     >
       <RampChart preAlarm={value} mainTime={mainTime} />
       <IntervalSlider intervalMin={value.intervalMin} onChange={onChange} />
-      <VolumeSlider
-        label="Start volume"
-        value={value.startVolume}
-        onChange={(startVolume) => onChange({ startVolume })}
-      />
-      <VolumeSlider
-        label="End volume"
-        value={value.endVolume}
-        onChange={(endVolume) => onChange({ endVolume })}
-      />
+      <VolumeSlider label="Start volume" value={value.startVolume} onChange={changeStartVolume} />
+      <VolumeSlider label="End volume" value={value.endVolume} onChange={changeEndVolume} />
     </SoundSection>
   );
 });

@@ -11,7 +11,8 @@ import { useSnapshot } from '@/hooks/use-snapshot';
 
 import { AddTracksRow } from './AddTracksRow';
 import { ImportFailureDialog } from './ImportFailureDialog';
-import { SortableTrackList, type TrackIdsChangeHandler } from './SortableTrackList';
+import type { TrackIdsChangeHandler } from './section-props';
+import { SortableTrackList } from './SortableTrackList';
 import { TrackSheet } from './TrackSheet';
 import { useTrackImport } from './use-media-import';
 
@@ -55,16 +56,17 @@ export function SoundSection({
           onPress={() => setIsSheetOpen(true)}
         />
       </Section>
-      <TrackSheet
-        isOpen={isSheetOpen}
-        trackIds={trackIds}
-        onChange={changeTrackIds}
-        onImport={() => {
-          setIsSheetOpen(false);
-          trackImport.startImport();
-        }}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      {isSheetOpen && (
+        <TrackSheet
+          trackIds={trackIds}
+          onChange={changeTrackIds}
+          onImport={() => {
+            setIsSheetOpen(false);
+            trackImport.startImport();
+          }}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
       <ImportFailureDialog failures={trackImport.failures} onClose={trackImport.clearFailures} />
     </>
   );

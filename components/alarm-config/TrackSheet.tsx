@@ -13,13 +13,12 @@ import { builtInTracks, type Track } from '@/domain/track';
 import { useSnapshot } from '@/hooks/use-snapshot';
 
 import { Caption } from './Caption';
+import type { TrackIdsChangeHandler } from './section-props';
 import { ShowMoreButton, usePagedTracks } from './ShowMoreButton';
-import type { TrackIdsChangeHandler } from './SortableTrackList';
 import { TrackOption } from './TrackOption';
 import { useTrackPreview } from './use-track-preview';
 
 interface TrackSheetProps {
-  isOpen: boolean;
   trackIds: string[];
   onChange: TrackIdsChangeHandler;
   onImport: () => void;
@@ -27,7 +26,6 @@ interface TrackSheetProps {
 }
 
 export function TrackSheet({
-  isOpen,
   trackIds,
   onChange,
   onImport,
@@ -38,7 +36,7 @@ export function TrackSheet({
   const groupProps = { trackIds, isFull, onChange };
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       title="Add tracks"
       onClose={onClose}
       footer={

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { SliderRow } from '@/components/ui/SliderRow';
 import { VOLUME_RANGE } from '@/domain/limits';
@@ -11,6 +11,6 @@ interface VolumeSliderProps {
   onChange: (volume: number) => void;
 }
 
-export function VolumeSlider(props: VolumeSliderProps): ReactElement {
+export const VolumeSlider = memo(function VolumeSlider(props: VolumeSliderProps): ReactElement {
   return <SliderRow {...props} range={VOLUME_RANGE} formatValue={formatPercent} />;
-}
+});

@@ -5,6 +5,8 @@ export type SectionChangeHandler<Value> = (
   changes: Partial<Value> | ((value: Value) => Partial<Value>),
 ) => void;
 
+export type TrackIdsChangeHandler = (update: (trackIds: string[]) => string[]) => void;
+
 export interface SectionProps<Name extends keyof AlarmConfig> {
   value: AlarmConfig[Name];
   onChange: SectionChangeHandler<AlarmConfig[Name]>;

@@ -7,7 +7,7 @@ import type { ImportFailure } from '@/domain/media-import';
 import { useServices } from '@/hooks/use-services';
 import { useSnapshot } from '@/hooks/use-snapshot';
 
-import type { TrackIdsChangeHandler } from './SortableTrackList';
+import type { TrackIdsChangeHandler } from './section-props';
 
 const IMPORT_MUTATION_KEY = ['import'];
 

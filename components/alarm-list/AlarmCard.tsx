@@ -74,9 +74,7 @@ export const AlarmCard = memo(function AlarmCard({
             </Pressable>
             {/* The switch overlays the button because screen readers skip a nested control. */}
             <View style={styles.switch}>
-              {/* The key keeps a recycled cell from showing the previous alarm's pending change. */}
               <AlarmSwitch
-                key={alarm.id}
                 alarmId={alarm.id}
                 label={`Alarm ${formatAlarmName(alarm, use24h)}`}
                 isSwiping={isSwiping}

@@ -4,7 +4,7 @@ import { useAlarmActions } from '@/components/alarm-actions/use-alarm-actions';
 import { useServices } from '@/hooks/use-services';
 import type { SaveResult } from '@/services/alarm-service';
 
-interface EnabledChange {
+export interface EnabledChange {
   alarmId: string;
   enabled: boolean;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { AlarmConfigSections } from '@/components/alarm-config/AlarmConfigSections';
 import { ConfigScrollView } from '@/components/alarm-config/ConfigScrollView';
@@ -39,6 +39,8 @@ export function AlarmEditor({ initialDraft, isNew }: AlarmEditorProps): ReactEle
 
   const { hour, minute } = draft;
   const mainTime = useMemo(() => ({ hour, minute }), [hour, minute]);
+  // The sections are half of the screen's render, so they follow the frame in which it opens.
+  const areSectionsMounted = useDeferredValue(true, false);
 
   return (
     <>
@@ -57,12 +59,14 @@ export function AlarmEditor({ initialDraft, isNew }: AlarmEditorProps): ReactEle
           flashLight={draft.flashLight}
           forecast={forecast}
         />
-        <AlarmConfigSections
-          config={draft}
-          mainTime={mainTime}
-          onChange={(update) => setDraft((current) => ({ ...current, ...update(current) }))}
-        />
-        {isRepeating(draft) && (
+        {areSectionsMounted && (
+          <AlarmConfigSections
+            config={draft}
+            mainTime={mainTime}
+            onChange={(update) => setDraft((current) => ({ ...current, ...update(current) }))}
+          />
+        )}
+        {areSectionsMounted && isRepeating(draft) && (
           <SkipNextCard
             skipNext={draft.skipNext}
             storedSkipNext={storedAlarm?.skipNext ?? false}

@@ -1,6 +1,6 @@
 import { router, Stack, usePathname } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -28,7 +28,7 @@ function renderScreenLayout({ route, children }: ScreenLayoutProps): ReactElemen
 }
 
 /** The navigator. While there is a wake-up view, its route stays on top and covers the others. */
-export function RootStack(): ReactElement {
+export const RootStack = memo(function RootStack(): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const pathname = usePathname();
@@ -63,4 +63,4 @@ export function RootStack(): ReactElement {
       </ToastProvider>
     </CoveredProvider>
   );
-}
+});

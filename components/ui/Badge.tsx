@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -23,7 +23,11 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+}: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { container, content } = TONE_COLORS[tone];
   return (
@@ -34,7 +38,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 
 import type { ColorRole } from '@/constants/colors';
@@ -15,7 +15,12 @@ interface IconProps {
 }
 
 /** A decorative glyph, hidden from screen readers. The enclosing control carries the name. */
-export function Icon({ name, size = 20, color = 'onSurface', style }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'onSurface',
+  style,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <Feather aria-hidden name={name} size={size} color={colors[color]} style={style} />;
-}
+});

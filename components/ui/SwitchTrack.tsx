@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -13,7 +13,7 @@ const OFF_THUMB_SCALE = 16 / THUMB_SIZE;
 const THUMB_TIMING = { duration: 140 };
 
 /** The drawing of a switch. `Switch` and `SwitchRow` add the role and the target. */
-export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
+export const SwitchTrack = memo(function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   const styles = useStyles(createStyles);
   const thumbTransform = useAnimatedStyle(() => ({
     transform: [
@@ -26,7 +26,7 @@ export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
       <Animated.View style={[styles.thumb, isOn && styles.onThumb, thumbTransform]} />
     </View>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

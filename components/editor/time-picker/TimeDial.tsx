@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TARGET_SIZE, RADII } from '@/constants/spacing';
+import { RADII } from '@/constants/spacing';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useStyles, useTheme, type Theme } from '@/hooks/use-theme';
 
 import {
@@ -13,14 +12,12 @@ import {
   computeDialValue,
   DIAL_CENTER,
   DIAL_SIZE,
-  isOnInnerRing,
   listDialValues,
   type DialScale,
 } from './dial-geometry';
+import { DialNumber } from './DialNumber';
 
 const KNOB_RADIUS = 20;
-/** Twelve targets of 48 dp do not fit on the inner ring. Keyboard entry is the alternative. */
-const INNER_TARGET_SIZE = 36;
 /** Below the 8 dp at which Android's ScrollView would take a vertical drag. */
 const DRAG_SLOP = 7;
 
@@ -41,6 +38,12 @@ export function TimeDial({ scale, value, onChange, onCommit }: TimeDialProps): R
   const dialValues = listDialValues(scale);
   const knob = computeDialPoint(scale, value);
   const isHour = scale.field === 'hour';
+
+  const selectValue = useStableCallback((selectedValue: number) => {
+    if (isDragging) return;
+    onChange(selectedValue);
+    onCommit();
+  });
 
   const pan = Gesture.Pan()
     .withTestId('time-dial')
@@ -76,33 +79,14 @@ export function TimeDial({ scale, value, onChange, onCommit }: TimeDialProps): R
         </Svg>
         {dialValues.map((dialValue) => {
           const { x, y } = computeDialPoint(scale, dialValue);
-          const isInner = isOnInnerRing(scale, dialValue);
-          const size = isInner ? INNER_TARGET_SIZE : MIN_TARGET_SIZE;
-          const isOnKnob = Math.hypot(x - knob.x, y - knob.y) < KNOB_RADIUS;
-          const restingColor = isInner ? 'onSurfaceVariant' : 'onSurface';
           return (
-            <Touchable
+            <DialNumber
               key={`${scale.field}${dialValue}`}
-              aria-label={`${dialValue} ${isHour ? 'o’clock' : 'minutes'}`}
-              onPress={() => {
-                if (isDragging) return;
-                onChange(dialValue);
-                onCommit();
-              }}
-              style={[
-                styles.number,
-                { left: x - size / 2, top: y - size / 2, minWidth: size, minHeight: size },
-              ]}
-            >
-              <Text
-                variant={isInner ? 'bodySmall' : 'body'}
-                weight={isOnKnob ? 'semibold' : 'regular'}
-                color={isOnKnob ? 'onPrimary' : restingColor}
-                maxFontSizeMultiplier={1.3}
-              >
-                {isHour && dialValue > 0 ? dialValue : String(dialValue).padStart(2, '0')}
-              </Text>
-            </Touchable>
+              {...scale}
+              value={dialValue}
+              isOnKnob={Math.hypot(x - knob.x, y - knob.y) < KNOB_RADIUS}
+              onPress={selectValue}
+            />
           );
         })}
       </View>
@@ -117,5 +101,4 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.surfaceContainerHigh,
     },
-    number: { position: 'absolute', alignItems: 'center' },
   });
