@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,7 +21,7 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getItemKey = (item: AlarmListItem): string => item.alarm.id;
 
-export function AlarmList(): ReactElement {
+export const AlarmList = memo(function AlarmList(): ReactElement {
   const insets = useSafeAreaInsets();
   const { getTime, playHaptic } = useServices();
   const { addAlarm } = useListActions();
@@ -59,7 +59,7 @@ export function AlarmList(): ReactElement {
       {menuItem && <AlarmMenu item={menuItem} onClose={() => setMenuAlarmId(null)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { flex: 1 },

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import type { ColorRole } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 import type { AlarmConfig, PreActionName } from '@/domain/alarm';
 import { listPreActionSpans, type PreActionSpan } from '@/domain/draft-forecast';
@@ -52,7 +53,6 @@ export const Timeline = memo(function Timeline({
   forecast,
   ...preActions
 }: PreActions & { forecast: TimedForecast }): ReactElement {
-  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { mainAtMs, time, use24h } = forecast;
   const spans = listPreActionSpans(preActions, forecast, time.nowMs);
@@ -79,26 +79,12 @@ export const Timeline = memo(function Timeline({
       >
         <View style={styles.labelColumn}>
           {lanes.map(({ noun, icon, color, startLabel }) => (
-            <View key={noun} style={styles.label}>
-              <Icon name={icon} size={15} color={color} />
-              <Text
-                variant="caption"
-                color="onSurfaceVariant"
-                isTabular
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
-                {startLabel}
-              </Text>
-            </View>
+            <LaneLabel key={noun} icon={icon} color={color} text={startLabel} />
           ))}
         </View>
         <View style={styles.laneColumn}>
           {lanes.map(({ noun, color, path }) => (
-            <View key={noun} style={styles.lane}>
-              <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-                <Path d={path} fill={colors[color]} />
-              </Svg>
-            </View>
+            <Lane key={noun} path={path} color={color} />
           ))}
           {lanes.length === 0 && (
             <Text variant="bodySmall" color="onSurfaceVariant" style={styles.emptyText}>
@@ -119,6 +105,41 @@ export const Timeline = memo(function Timeline({
         </Text>
       )}
     </Card>
+  );
+});
+
+interface LaneLabelProps {
+  icon: IconName;
+  color: ColorRole;
+  text: string;
+}
+
+const LaneLabel = memo(function LaneLabel({ icon, color, text }: LaneLabelProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.label}>
+      <Icon name={icon} size={15} color={color} />
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+});
+
+const Lane = memo(function Lane({ path, color }: { path: string; color: ColorRole }): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.lane}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Path d={path} fill={colors[color]} />
+      </Svg>
+    </View>
   );
 });
 
