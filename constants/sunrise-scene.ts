@@ -34,3 +34,10 @@ export const SUNRISE_LAYOUTS = {
   banner: { width: 358, height: 172, sun: { cx: 304, cy: 150, r: 32 }, hillsHeight: 40 },
   round: { width: 200, height: 200, sun: { cx: 100, cy: 128, r: 36 }, hillsHeight: 72 },
 } as const satisfies Record<string, SunriseLayout>;
+
+/** Returns the SVG transform that stretches the hills' square over the bottom of `layout`. */
+export function getHillsTransform({ width, height, hillsHeight }: SunriseLayout): string {
+  const { hillsBoxSize } = SUNRISE_SCENE;
+  const scale = `${width / hillsBoxSize} ${hillsHeight / hillsBoxSize}`;
+  return `translate(0 ${height - hillsHeight}) scale(${scale})`;
+}

@@ -6,7 +6,16 @@ import { DAY_MS, MINUTE_MS } from './durations';
 import { convertTimestampToWallClock, type TimeOfDay, type TimeZone } from './local-time';
 
 /** Indexed like `repeatDays`. */
-export const WEEKDAY_ABBREVIATIONS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+] as const;
+export const WEEKDAY_ABBREVIATIONS = WEEKDAY_NAMES.map((name) => name.slice(0, 3));
 
 const DATE_PATTERNS = { weekday: 'EEEE', short: 'EEE d MMM', long: 'EEEE d MMMM' };
 
@@ -43,6 +52,11 @@ export function formatDate(
   style: keyof typeof DATE_PATTERNS,
 ): string {
   return format(convertTimestampToWallClock(timestampMs, zone), DATE_PATTERNS[style]);
+}
+
+/** Returns "Wednesday 07:00". */
+export function formatWeekdayAndTime(timestampMs: number, zone: TimeZone, use24h: boolean): string {
+  return `${formatDate(timestampMs, zone, 'weekday')} ${formatTime(timestampMs, zone, use24h)}`;
 }
 
 /** Returns "7 h 12 min", rounded up to a minute so that a future time never reads "0 min". */

@@ -4,6 +4,10 @@ export interface IntegerRange {
   max: number;
 }
 
+export function clampToRange(value: number, { min, max }: IntegerRange): number {
+  return Math.min(Math.max(value, min), max);
+}
+
 export const VOLUME_RANGE: IntegerRange = { min: 0, max: 100 };
 export const INTERVAL_MIN_RANGE: IntegerRange = { min: 1, max: 60 };
 export const MAX_BRIGHTNESS_RANGE: IntegerRange = { min: 10, max: 100 };

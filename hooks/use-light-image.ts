@@ -10,7 +10,7 @@ export interface LightImage {
   onError: () => void;
 }
 
-/** Returns the light's image, or null if the color applies: by choice, or for want of the file. */
+/** Returns the light's image, or null if `mode` is color or the file is unreadable. */
 export function useLightImage({ mode, imageUri }: AlarmConfig['screenLight']): LightImage | null {
   const { media } = useServices();
   const [readableUri, setReadableUri] = useState<string | null>(null);

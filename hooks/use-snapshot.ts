@@ -7,7 +7,7 @@ import type { AlarmSnapshot } from '@/services/snapshot-store';
 
 import { SNAPSHOT_QUERY_KEY, useServices } from './use-services';
 
-/** Returns part of the snapshot. Unchanged objects keep their identity, so memoized rows skip rendering. */
+/** Returns part of the snapshot. Unchanged objects keep their identity, for memoized rows. */
 export function useSnapshot<Selection>(select: (snapshot: AlarmSnapshot) => Selection): Selection {
   const { getSnapshot } = useServices();
   return useQuery({

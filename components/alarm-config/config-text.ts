@@ -23,7 +23,7 @@ export function formatMinutes(minuteCount: number): string {
   return `${minuteCount} min`;
 }
 
-export function formatTrackCount(trackCount: number): string {
+function formatTrackCount(trackCount: number): string {
   return trackCount === 1 ? '1 track' : `${trackCount} tracks`;
 }
 

@@ -1,7 +1,7 @@
 import type { AlarmConfig } from '@/domain/alarm';
 
 /** Merges `changes`, or the changes computed from the latest value, into one part of a config. */
-export type SectionChangeHandler<Value> = (
+type SectionChangeHandler<Value> = (
   changes: Partial<Value> | ((value: Value) => Partial<Value>),
 ) => void;
 

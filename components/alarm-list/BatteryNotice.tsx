@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { PRE_ACTION_BADGES } from '@/components/alarm-list/alarm-list-items';
 import { Notice } from '@/components/ui/Notice';
+import { PRE_ACTION_APPEARANCE } from '@/constants/pre-actions';
 import type { PreActionName } from '@/domain/alarm';
 import type { StoredState } from '@/domain/alarm-state';
 import { listGuardedPreActions } from '@/domain/battery-forecast';
@@ -10,7 +10,7 @@ import type { UpcomingRing } from '@/domain/upcoming-rings';
 import { useBatteryStatus } from '@/hooks/use-device';
 
 function joinNouns(names: readonly PreActionName[]): string {
-  return names.map((name) => PRE_ACTION_BADGES[name].noun).join(' or ');
+  return names.map((name) => PRE_ACTION_APPEARANCE[name].noun).join(' or ');
 }
 
 interface BatteryNoticeProps {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PRE_ACTION_BADGES } from '@/components/alarm-list/alarm-list-items';
 import { SunriseScene } from '@/components/ui/SunriseScene';
 import { Text } from '@/components/ui/Text';
+import { PRE_ACTION_APPEARANCE } from '@/constants/pre-actions';
 import { SPACING } from '@/constants/spacing';
 import { SUNRISE_LAYOUTS, SUNRISE_SCENE } from '@/constants/sunrise-scene';
 import { PRE_ACTION_NAMES } from '@/domain/alarm';
 import { getPreActionLeadMs } from '@/domain/alarm-schedule';
 import { MINUTE_MS } from '@/domain/durations';
-import { formatCountdown, formatDate, formatTime } from '@/domain/format';
+import { formatCountdown, formatTime, formatWeekdayAndTime } from '@/domain/format';
 import type { TimeContext } from '@/domain/local-time';
 import type { UpcomingRing } from '@/domain/upcoming-rings';
 
@@ -25,7 +25,7 @@ interface NextAlarmBannerProps {
 /** Returns "Wednesday 07:00", followed by the start of the first pre-action while that is ahead. */
 function describeRing(ring: UpcomingRing, time: TimeContext, use24h: boolean): string {
   const { alarm, atMs, snoozeCount } = ring;
-  const dayAndTime = `${formatDate(atMs, time, 'weekday')} ${formatTime(atMs, time, use24h)}`;
+  const dayAndTime = formatWeekdayAndTime(atMs, time, use24h);
   if (snoozeCount > 0) return `${dayAndTime} · snoozed`;
 
   const leadMs = getPreActionLeadMs(alarm);
@@ -33,7 +33,7 @@ function describeRing(ring: UpcomingRing, time: TimeContext, use24h: boolean): s
     (name) => alarm[name].enabled && alarm[name].intervalMin * MINUTE_MS === leadMs,
   );
   if (!firstName || atMs - leadMs <= time.nowMs) return dayAndTime;
-  const start = `${PRE_ACTION_BADGES[firstName].noun} from ${formatTime(atMs - leadMs, time, use24h)}`;
+  const start = `${PRE_ACTION_APPEARANCE[firstName].noun} from ${formatTime(atMs - leadMs, time, use24h)}`;
   // No-break spaces make a narrow screen wrap between the two parts.
   return `${dayAndTime} · ${start.replaceAll(' ', '\u00A0')}`;
 }

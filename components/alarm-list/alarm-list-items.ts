@@ -1,16 +1,11 @@
 import type { BadgeTone } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
+import { PRE_ACTION_APPEARANCE } from '@/constants/pre-actions';
 import { isSilent, PRE_ACTION_NAMES, sortAlarms, type Alarm } from '@/domain/alarm';
 import { getSkippedAtMs } from '@/domain/alarm-schedule';
 import { findRingSession, type StoredState } from '@/domain/alarm-state';
 import { formatDate, formatRepeatDays, formatTime, formatTimeOfDay } from '@/domain/format';
 import type { TimeZone } from '@/domain/local-time';
-
-export const PRE_ACTION_BADGES = {
-  preAlarm: { noun: 'music', tone: 'music', icon: 'music' },
-  screenLight: { noun: 'light', tone: 'light', icon: 'sun' },
-  flashLight: { noun: 'flash', tone: 'flash', icon: 'zap' },
-} as const;
 
 interface AlarmBadge {
   label: string;
@@ -57,7 +52,7 @@ function listStatusBadges(state: StoredState, alarm: Alarm, zone: TimeZone): Ala
 
 function listPreActionBadges(alarm: Alarm): AlarmBadge[] {
   return PRE_ACTION_NAMES.filter((name) => alarm[name].enabled).map((name) => {
-    const { noun, tone, icon } = PRE_ACTION_BADGES[name];
+    const { noun, tone, icon } = PRE_ACTION_APPEARANCE[name];
     const label = `${alarm[name].intervalMin} min`;
     return { label, spokenLabel: `${noun} ${label} before`, tone, icon };
   });

@@ -4,18 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/spacing';
-import { WEEKDAY_ABBREVIATIONS } from '@/domain/format';
+import { WEEKDAY_ABBREVIATIONS, WEEKDAY_NAMES } from '@/domain/format';
 import { useStyles, type Theme } from '@/hooks/use-theme';
 
-const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
 /** The space between a chip and the edge of its target. */
 const CHIP_INSET = 3;
 const ROW_MARGIN = SPACING.lg - CHIP_INSET;
@@ -33,7 +24,7 @@ export const DayChips = memo(function DayChips({
   const { width, fontScale } = useWindowDimensions();
   const fitsOneRow = width - 2 * ROW_MARGIN >= WEEKDAY_NAMES.length * MIN_TARGET_SIZE * fontScale;
 
-  function toggleDay(day: number) {
+  function toggleRepeatDay(day: number) {
     const otherDays = repeatDays.filter((otherDay) => otherDay !== day);
     onChange({ repeatDays: repeatDays.includes(day) ? otherDays : [...otherDays, day].sort() });
   }
@@ -48,7 +39,7 @@ export const DayChips = memo(function DayChips({
             role="checkbox"
             aria-label={name}
             aria-checked={isSelected}
-            onPress={() => toggleDay(day)}
+            onPress={() => toggleRepeatDay(day)}
             style={fitsOneRow ? styles.rowTarget : styles.wrappedTarget}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>

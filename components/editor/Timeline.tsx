@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ColorRole } from '@/constants/colors';
+import { PRE_ACTION_APPEARANCE } from '@/constants/pre-actions';
 import { SPACING } from '@/constants/spacing';
 import type { AlarmConfig, PreActionName } from '@/domain/alarm';
 import { listPreActionSpans, type PreActionSpan } from '@/domain/draft-forecast';
@@ -14,11 +15,6 @@ import { useStyles, useTheme, type Theme } from '@/hooks/use-theme';
 
 import type { TimedForecast } from './use-draft-forecast';
 
-const LANES = {
-  preAlarm: { noun: 'music', icon: 'music', color: 'secondary' },
-  screenLight: { noun: 'light', icon: 'sun', color: 'primary' },
-  flashLight: { noun: 'flash', icon: 'zap', color: 'tertiary' },
-} as const;
 const LANE_HEIGHT = 18;
 /** The height of a shape at level 0, in percent of the lane, so that its start stays visible. */
 const MIN_SHAPE_HEIGHT = 10;
@@ -40,7 +36,9 @@ function createShapePath(startX: number, levels: [number, number]): string {
 }
 
 function describeLateStart(spans: PreActionSpan[]): string | null {
-  const nouns = spans.filter((span) => span.startsOnSave).map(({ name }) => LANES[name].noun);
+  const nouns = spans
+    .filter((span) => span.startsOnSave)
+    .map(({ name }) => PRE_ACTION_APPEARANCE[name].noun);
   if (nouns.length === 0) return null;
   const subject =
     nouns.length === 1
@@ -58,7 +56,7 @@ export const Timeline = memo(function Timeline({
   const spans = listPreActionSpans(preActions, forecast, time.nowMs);
   const firstAtMs = Math.min(...spans.map(({ startAtMs }) => startAtMs));
   const lanes = spans.map(({ name, startAtMs, startsOnSave }) => ({
-    ...LANES[name],
+    ...PRE_ACTION_APPEARANCE[name],
     startLabel: startsOnSave ? 'Now' : formatTime(startAtMs, time, use24h),
     path: createShapePath(
       (100 * (startAtMs - firstAtMs)) / (mainAtMs - firstAtMs),

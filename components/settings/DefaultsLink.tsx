@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PRE_ACTION_BADGES } from '@/components/alarm-list/alarm-list-items';
 import { Section } from '@/components/ui/Section';
+import { PRE_ACTION_APPEARANCE } from '@/constants/pre-actions';
 import { PRE_ACTION_NAMES, type AlarmConfig } from '@/domain/alarm';
 import { useSettings } from '@/hooks/use-snapshot';
 
 /** Returns "Music 20 min · light 15 min". */
 function formatSummary(config: AlarmConfig): string {
   const summary = PRE_ACTION_NAMES.filter((name) => config[name].enabled)
-    .map((name) => `${PRE_ACTION_BADGES[name].noun} ${config[name].intervalMin} min`)
+    .map((name) => `${PRE_ACTION_APPEARANCE[name].noun} ${config[name].intervalMin} min`)
     .join(' · ');
   return summary === '' ? 'Main sound only' : summary.charAt(0).toUpperCase() + summary.slice(1);
 }

@@ -8,14 +8,12 @@ import type { ColorRole } from '@/constants/colors';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/use-theme';
 
-type ButtonVariant = 'filled' | 'tonal' | 'text' | 'outlined' | 'destructive';
+type ButtonVariant = 'filled' | 'tonal' | 'text';
 
 const VARIANT_COLORS: Record<ButtonVariant, { container?: ColorRole; content: ColorRole }> = {
   filled: { container: 'primary', content: 'onPrimary' },
   tonal: { container: 'surfaceContainerHigh', content: 'onSurface' },
   text: { content: 'primary' },
-  outlined: { content: 'primary' },
-  destructive: { container: 'danger', content: 'onDanger' },
 };
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
@@ -24,7 +22,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   /** The pill is 38, 48 or 56 dp high. The target is never under 48 dp. */
   size?: 'small' | 'medium' | 'large';
   icon?: IconName;
-  /** Overrides the color of the label, icon and outline with a color value. */
+  /** Overrides the color of the label and icon with a color value. */
   contentColor?: string;
 }
 
@@ -47,7 +45,6 @@ export function Button({
           styles[size],
           container && { backgroundColor: colors[container] },
           variant === 'text' && styles.textPill,
-          variant === 'outlined' && [styles.outlinedPill, { borderColor: color }],
         ]}
       >
         {icon && <Icon name={icon} style={{ color }} />}
@@ -76,6 +73,5 @@ const styles = StyleSheet.create({
   medium: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.xl },
   large: { minHeight: 56, paddingHorizontal: SPACING.xl },
   textPill: { paddingHorizontal: SPACING.lg },
-  outlinedPill: { borderWidth: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

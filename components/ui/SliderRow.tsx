@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/spacing';
-import type { IntegerRange } from '@/domain/limits';
+import { clampToRange, type IntegerRange } from '@/domain/limits';
 import { useStyles, type Theme } from '@/hooks/use-theme';
 
 const THUMB_SIZE = 18;
@@ -57,7 +57,7 @@ export function SliderRow({
   const valueText = formatValue(value);
   const thumbOffset = `${(100 * (value - min)) / (max - min)}%` as const;
 
-  const clampValue = (rawValue: number) => Math.min(max, Math.max(min, Math.round(rawValue)));
+  const clampValue = (rawValue: number) => clampToRange(Math.round(rawValue), range);
   const computeValueAt = (x: number) =>
     clampValue(min + ((max - min) * (x - THUMB_INSET)) / (rowWidth - 2 * THUMB_INSET));
 

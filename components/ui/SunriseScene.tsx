@@ -12,9 +12,9 @@ import Svg, {
 } from 'react-native-svg';
 
 import { RADII } from '@/constants/spacing';
-import { SUNRISE_LAYOUTS, SUNRISE_SCENE } from '@/constants/sunrise-scene';
+import { getHillsTransform, SUNRISE_LAYOUTS, SUNRISE_SCENE } from '@/constants/sunrise-scene';
 
-const { sky, glow, sunColor, hills, hillsBoxSize } = SUNRISE_SCENE;
+const { sky, glow, sunColor, hills } = SUNRISE_SCENE;
 
 interface SunriseSceneProps {
   /** `banner` fills its parent as a background; `round` is a 200 dp illustration. */
@@ -27,8 +27,7 @@ export const SunriseScene = memo(function SunriseScene({
 }: SunriseSceneProps): ReactElement {
   const skyId = useId();
   const glowId = useId();
-  const { width, height, sun, hillsHeight } = SUNRISE_LAYOUTS[variant];
-  const hillsScale = `${width / hillsBoxSize} ${hillsHeight / hillsBoxSize}`;
+  const { width, height, sun } = SUNRISE_LAYOUTS[variant];
   return (
     <View aria-hidden style={styles[variant]}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
@@ -51,7 +50,7 @@ export const SunriseScene = memo(function SunriseScene({
           </Defs>
           <Circle {...sun} r={sun.r * glow.radiusInSunRadii} fill={`url(#${glowId})`} />
           <Circle {...sun} fill={sunColor} />
-          <G transform={`translate(0 ${height - hillsHeight}) scale(${hillsScale})`}>
+          <G transform={getHillsTransform(SUNRISE_LAYOUTS[variant])}>
             {hills.map(({ color, path }) => (
               <Path key={color} d={path} fill={color} />
             ))}

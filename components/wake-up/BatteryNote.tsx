@@ -11,7 +11,7 @@ function describeDeferredActions({ preAlarm, screenLight }: RingSession['preActi
   return screenLight.status === 'deferred' ? 'music and light were' : 'music was';
 }
 
-/** Says why the morning was quiet. `color` is a color value that is legible on the background. */
+/** Names the deferred pre-actions. `color` is a color value that is legible on the background. */
 export function BatteryNote({
   session,
   color,

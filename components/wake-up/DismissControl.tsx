@@ -52,7 +52,7 @@ function TapToDismiss({ colors, onDismiss }: DismissProps): ReactElement {
   );
 }
 
-/** A screen reader's double tap can be a stray one, so it asks first. The named action does not. */
+/** A screen reader's double tap can be accidental, so it asks first. The named action does not. */
 function GestureDismiss({
   Control,
   ...dismissProps

@@ -71,7 +71,7 @@ export function SunGlow({ colorHex, level, durationMs }: LightProps): ReactEleme
   );
 }
 
-/** Takes the place of the sun while the light is off. */
+/** Replaces `SunGlow` while the light is off. */
 export function NightGlow(): ReactElement {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

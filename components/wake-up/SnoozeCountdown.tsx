@@ -30,8 +30,8 @@ export function SnoozeCountdown({ view, time }: SnoozeCountdownProps): ReactElem
   const { use24h } = useSettings();
   const { width, height } = useWindowDimensions();
   const size = Math.min(MAX_DIAL_SIZE, width * 0.75, height * 0.42);
-  // The keypad leaves no room for the ring.
-  const hasRing = alarm.dismissConfig.method !== 'math';
+  // The keypad leaves no room for the progress ring.
+  const hasProgressRing = alarm.dismissConfig.method !== 'math';
 
   const endAtMs = session.scheduledMainAt;
   const remainingSec = Math.max(0, Math.ceil((endAtMs - time.nowMs) / SECOND_MS));
@@ -44,7 +44,7 @@ export function SnoozeCountdown({ view, time }: SnoozeCountdownProps): ReactElem
   } as const;
 
   return (
-    <View style={[styles.countdown, { gap: hasRing ? size / 10 : SPACING.md }]}>
+    <View style={[styles.countdown, { gap: hasProgressRing ? size / 10 : SPACING.md }]}>
       <Text
         role="heading"
         aria-level={1}
@@ -56,8 +56,10 @@ export function SnoozeCountdown({ view, time }: SnoozeCountdownProps): ReactElem
       </Text>
       {/* The name is constant, so that a screen reader has no ticking digits to announce. */}
       <View accessible role="img" aria-label={`Snoozing. ${ringsAgainText}`}>
-        <View aria-hidden style={[styles.dial, hasRing && { width: size, height: size }]}>
-          {hasRing && <ProgressRing size={size} progress={computeRampValue(ramp, time.nowMs)} />}
+        <View aria-hidden style={[styles.dial, hasProgressRing && { width: size, height: size }]}>
+          {hasProgressRing && (
+            <ProgressRing size={size} progress={computeRampValue(ramp, time.nowMs)} />
+          )}
           <Text {...captionProps}>Snoozing</Text>
           <Text variant="display" isTabular style={{ fontSize: size / 4.8 }}>
             {Math.floor(remainingSec / 60)}

@@ -8,7 +8,7 @@ export interface DismissProps {
 }
 
 export interface GestureDismissProps extends DismissProps {
-  /** Gives a screen reader its way through a gesture that it cannot perform. */
+  /** The screen reader's alternative to the gesture. */
   accessibilityProps: Pick<
     ViewProps,
     'accessibilityActions' | 'accessibilityHint' | 'onAccessibilityAction'
