@@ -5,6 +5,7 @@ import firstLightAsset from '@/assets/audio/first-light.ogg';
 import openMeadowAsset from '@/assets/audio/open-meadow.ogg';
 import stillWaterAsset from '@/assets/audio/still-water.ogg';
 import type { BuiltInTrackId } from '@/constants/built-in-tracks';
+import { clampToRange, VOLUME_RANGE } from '@/domain/limits';
 import type { AudioPlayer, AudioPlayerListener, AudioPort } from '@/services/ports';
 
 const BUILT_IN_ASSETS: Partial<Record<string, number>> = {
@@ -54,7 +55,7 @@ function createPlayer(
 
   return {
     setVolume(volume) {
-      player.volume = Math.min(Math.max(volume / 100, 0), 1);
+      player.volume = clampToRange(volume, VOLUME_RANGE) / VOLUME_RANGE.max;
     },
     play: () => player.play(),
     isPlaying: () => player.playing,

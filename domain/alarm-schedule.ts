@@ -72,7 +72,11 @@ function updateSkippedOccurrence(alarm: Alarm, time: TimeContext, hasRung: boole
  * Returns `alarm` with its pending occurrence correct for `time`. An occurrence that is due, or
  * that has rung (`hasRung`), stays pending until `endPendingOccurrence` ends it.
  */
-export function scheduleAlarm(storedAlarm: Alarm, time: TimeContext, hasRung: boolean): Alarm {
+export function updateAlarmSchedule(
+  storedAlarm: Alarm,
+  time: TimeContext,
+  hasRung: boolean,
+): Alarm {
   if (!storedAlarm.enabled) return { ...storedAlarm, ...EMPTY_SCHEDULE, skipNext: false };
 
   const alarm = updateSkippedOccurrence(storedAlarm, time, hasRung);

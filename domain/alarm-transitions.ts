@@ -69,7 +69,7 @@ export function createAlarm(draft: AlarmDraft, nowMs: number): Alarm {
 
 /**
  * Discards the ring session of `alarmId`. If it is the one that has been sounding, its same-minute
- * alarms end with it; before the main time, they ring in its place.
+ * alarms end with it; before the main time, they still ring.
  */
 function cancelRing(state: AlarmState, alarmId: string, time: TimeContext): AlarmState {
   const rings = listRings(state);

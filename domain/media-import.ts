@@ -1,5 +1,4 @@
-import type { AlarmConfig } from './alarm';
-import type { AlarmState } from './alarm-state';
+/** The limits of an import, and the causes for which a file is refused. */
 import { MAX_IMAGE_SIZE_BYTES, MAX_TRACK_SIZE_BYTES, MAX_TRACKS_PER_LIST } from './limits';
 
 export type MediaKind = 'audio' | 'image';
@@ -50,33 +49,4 @@ export function describeImportFailure({ kind, cause }: ImportFailure): string {
     case 'notSaved':
       return 'This file couldn’t be saved. Please try again.';
   }
-}
-
-function listConfigs(state: AlarmState): AlarmConfig[] {
-  return [...state.alarms, state.settings.defaults];
-}
-
-/** Removes the imported tracks that no alarm and no default refers to. */
-export function removeUnusedTracks(state: AlarmState): AlarmState {
-  const usedTrackIds = new Set(
-    listConfigs(state).flatMap(({ mainSound, preAlarm }) => [
-      ...mainSound.trackIds,
-      ...preAlarm.trackIds,
-    ]),
-  );
-  return { ...state, tracks: state.tracks.filter((track) => usedTrackIds.has(track.id)) };
-}
-
-export function listUsedFileUris(state: AlarmState): string[] {
-  return [
-    ...state.tracks.map((track) => track.uri),
-    ...listConfigs(state).flatMap(({ screenLight }) => screenLight.imageUri ?? []),
-  ];
-}
-
-export function setTrackMissing(state: AlarmState, trackId: string, missing: boolean): AlarmState {
-  const tracks = state.tracks.map((track) =>
-    track.id === trackId ? { ...track, missing } : track,
-  );
-  return { ...state, tracks };
 }

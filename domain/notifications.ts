@@ -1,7 +1,7 @@
 /** The wording and actions of every notification. */
 import type { Alarm } from './alarm';
 import type { StoredState } from './alarm-state';
-import { formatDate, formatTime } from './format';
+import { formatTime, formatWeekdayAndTime } from './format';
 import type { TimeContext, TimeZone } from './local-time';
 import { isRingPerceptible } from './ring-outputs';
 import { findActiveRing, listRings } from './ring-selection';
@@ -20,7 +20,7 @@ export type NotificationActionId = 'open' | 'snooze' | 'dismiss';
 export interface RingNotification extends NotificationText {
   id: string;
   occurrenceId: string;
-  /** True launches the wake-up screen over the lock screen; false stays quiet in the shade. */
+  /** True launches the wake-up screen over the lock screen; false only lists it in the shade. */
   isFullScreen: boolean;
   actions: { id: NotificationActionId; title: string }[];
 }
@@ -98,6 +98,8 @@ export function createMissedText(
   use24h: boolean,
 ): NotificationText {
   const atMs = alarm.nextFireAt ?? session.scheduledMainAt;
-  const dayAndTime = `${formatDate(atMs, zone, 'weekday')} ${formatTime(atMs, zone, use24h)}`;
-  return { title: 'Missed alarm', body: appendLabel(dayAndTime, alarm) };
+  return {
+    title: 'Missed alarm',
+    body: appendLabel(formatWeekdayAndTime(atMs, zone, use24h), alarm),
+  };
 }

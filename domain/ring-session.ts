@@ -7,7 +7,7 @@ const preActionProgressSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('pending') }),
   /** The ramp runs from `startedAt` to the main time, which makes a late start steeper. */
   z.object({ status: z.literal('running'), startedAt: timestampSchema }),
-  /** Held back by the battery guard. */
+  /** Deferred by the battery guard. */
   z.object({ status: z.literal('deferred') }),
   /** Cancelled because the user silenced another alarm. */
   z.object({ status: z.literal('dropped') }),

@@ -110,7 +110,7 @@ export function snoozeRing(state: AlarmState, occurrenceId: string, time: TimeCo
   return { ...dropDuePreActions(snoozedState, time.nowMs), openedOccurrenceId: occurrenceId };
 }
 
-/** Stops the music, light and flash of `occurrenceId` for good. It still rings at its main time. */
+/** Stops the music, light and flash of `occurrenceId` permanently. It still rings at its main time. */
 export function stopPreActions(
   state: AlarmState,
   occurrenceId: string,

@@ -1,6 +1,6 @@
 /** Keeps each alarm's schedule and ring session consistent with its settings and the clock. */
 import type { Alarm } from './alarm';
-import { getPreActionLeadMs, scheduleAlarm } from './alarm-schedule';
+import { getPreActionLeadMs, updateAlarmSchedule } from './alarm-schedule';
 import { findRingSession, type AlarmState } from './alarm-state';
 import { DAY_MS, PRELOAD_LEAD_MS, RING_TIMEOUT_MS } from './durations';
 import type { TimeContext } from './local-time';
@@ -83,12 +83,12 @@ export function syncAlarm(
   const { nowMs } = time;
   if (session && hasRung(session) && session.occurrenceId === getPendingOccurrenceId(storedAlarm)) {
     return {
-      alarm: scheduleAlarm(storedAlarm, time, true),
+      alarm: updateAlarmSchedule(storedAlarm, time, true),
       session: syncRungSession(session, nowMs),
     };
   }
 
-  const alarm = scheduleAlarm(storedAlarm, time, false);
+  const alarm = updateAlarmSchedule(storedAlarm, time, false);
   const occurrenceId = getPendingOccurrenceId(alarm);
   const mainAtMs = alarm.nextFireAt;
   const leadMs = Math.max(getPreActionLeadMs(alarm), PRELOAD_LEAD_MS);

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { DEFAULT_TRACK_IDS, GENTLE_TRACK_IDS } from '@/constants/built-in-tracks';
+import { LIGHT_PRESETS } from '@/constants/colors';
 
 import { alarmConfigSchema, createIntegerSchema, type AlarmConfig } from './alarm';
 import { BATTERY_THRESHOLD_RANGE } from './limits';
@@ -47,7 +48,7 @@ const DEFAULT_ALARM_CONFIG: AlarmConfig = {
     enabled: true,
     intervalMin: 15,
     mode: 'color',
-    colorHex: '#FFB25E',
+    colorHex: LIGHT_PRESETS[0].colorHex,
     imageUri: null,
     maxBrightness: 100,
   },

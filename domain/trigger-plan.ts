@@ -87,7 +87,7 @@ export function planTriggers(
     ...upcomingRings.flatMap((ring) =>
       ring.snoozeCount === 0 ? listPhaseTimesMs(ring.alarm, ring.atMs) : [],
     ),
-    // JavaScript gets its turn before each fallback tone, and reports the miss after it.
+    // JavaScript is started before each fallback tone, and reports the miss after it.
     ...fallbackEntries.flatMap((entry) => [
       entry.triggerAtMs - FALLBACK_DELAY_MS,
       entry.expiresAtMs,

@@ -12,7 +12,7 @@ import {
 import { computeBrightness } from './ring-outputs';
 import type { Ring } from './ring-session';
 
-/** Above the minimum of 4.5, which leaves a margin for pressed states and sleepy eyes. */
+/** Above the minimum of 4.5, which leaves a margin  for pressed states. */
 const TARGET_CONTRAST = 7;
 
 /** Text over an image is drawn on black at this opacity, which suffices for a white image. */

@@ -1,6 +1,6 @@
 import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
-/** From Android 13 on, USE_EXACT_ALARM takes its place and cannot be revoked. */
+/** From Android 13 on, USE_EXACT_ALARM replaces it and cannot be revoked. */
 const REVOCABLE_EXACT_ALARM = {
   'android:name': 'android.permission.SCHEDULE_EXACT_ALARM',
   'android:maxSdkVersion': '32',

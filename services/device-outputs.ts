@@ -49,7 +49,7 @@ export function createDeviceOutputs(ports: Ports): DeviceOutputs {
 
   const { screen } = ports;
   // A crashed process can leave the alarm volume raised, so its initial value is unknown.
-  // Each new sound acquires again, in case the sleeper turned the previous one down.
+  // Each new sound acquires again, in case the user lowered the volume of the previous one.
   const alarmStream = createSetter<string | null>('alarmStream', undefined, (soundId) =>
     ports.alarmStream.setAcquired(soundId !== null),
   );

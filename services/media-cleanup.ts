@@ -1,5 +1,5 @@
 import type { AlarmState } from '@/domain/alarm-state';
-import { listUsedFileUris, removeUnusedTracks } from '@/domain/media-import';
+import { listUsedFileUris, removeUnusedTracks } from '@/domain/media-usage';
 
 import type { AlarmEngine } from './alarm-engine';
 import { attemptAction } from './attempt';

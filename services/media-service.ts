@@ -16,12 +16,12 @@ const PROBE_TIMEOUT_MS = 10 * SECOND_MS;
 /** A copy that fails with less free space than this, beyond its own size, ran out of space. */
 const FREE_SPACE_MARGIN_BYTES = 10_000_000;
 
-export interface TrackImportResult {
+interface TrackImportResult {
   tracks: Track[];
   failures: ImportFailure[];
 }
 
-export type ImageImportResult =
+type ImageImportResult =
   | { status: 'imported'; uri: string }
   | { status: 'refused'; failure: ImportFailure }
   | { status: 'cancelled' };

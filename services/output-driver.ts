@@ -1,5 +1,5 @@
 import type { AlarmState } from '@/domain/alarm-state';
-import { setTrackMissing } from '@/domain/media-import';
+import { setTrackMissing } from '@/domain/media-usage';
 import { computeOutputState, type OutputState } from '@/domain/output-state';
 import { recordTrackStart } from '@/domain/ring-transitions';
 import { isBuiltInTrack, type Track } from '@/domain/track';

@@ -3,7 +3,7 @@ import type { Track } from '@/domain/track';
 
 import type { AudioPlayer, Ports } from './ports';
 
-/** How long a track may take to load, or stand still while playing, before it counts as failed. */
+/** How long a track may take to load, or stall while playing, before it counts as failed. */
 const TRACK_TIMEOUT_MS = 3 * SECOND_MS;
 /** How long tracks may keep failing before the remaining ones are skipped for the default. */
 const SILENCE_TIMEOUT_MS = 10 * SECOND_MS;
@@ -30,7 +30,7 @@ interface Attempt {
   player: AudioPlayer;
   status: 'loading' | 'loaded' | 'playing';
   positionSec: number;
-  /** The monotonic time of the last sign of life: load start, play start or a new position. */
+  /** The monotonic time of the latest progress: load start, play start or a new position. */
   activeAtMs: number;
 }
 

@@ -31,13 +31,11 @@ export async function publishTriggers(
   const startTimesMs = [...plan.startTimesMs, ...retryTimesMs].sort(
     (first, second) => first - second,
   );
-  try {
+  const isScheduled = await attemptAction(system, 'reschedule triggers', async () => {
     await scheduler.rescheduleAll({ ...plan, startTimesMs });
     return true;
-  } catch (error) {
-    system.logError('reschedule triggers', error);
-    return false;
-  }
+  });
+  return isScheduled ?? false;
 }
 
 export async function publishDisplays(ports: Ports, state: AlarmState): Promise<void> {

@@ -1,4 +1,4 @@
-import { setTrackMissing } from '@/domain/media-import';
+import { setTrackMissing } from '@/domain/media-usage';
 import { computeOutputState } from '@/domain/output-state';
 import type { Track } from '@/domain/track';
 

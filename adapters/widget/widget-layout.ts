@@ -1,4 +1,5 @@
 import type { SunriseLayout } from '@/constants/sunrise-scene';
+import { clampToRange } from '@/domain/limits';
 import type { WidgetContent } from '@/domain/widget-content';
 
 /** In dp. */
@@ -7,7 +8,7 @@ export interface WidgetSize {
   height: number;
 }
 
-export interface WidgetLine {
+interface WidgetLine {
   text: string;
   fontSize: number;
 }
@@ -21,26 +22,26 @@ export interface WidgetLayout {
 }
 
 /** Used until the launcher reports a size. */
-const DEFAULT_SIZE: WidgetSize = { width: 342, height: 112 };
+export const DEFAULT_WIDGET_SIZE: WidgetSize = { width: 342, height: 112 };
 /** Upper bounds for the Outfit typeface, as multiples of the font size. */
 const CHARACTER_WIDTH_EM = 0.6;
 const LINE_HEIGHT_EM = 1.3;
 
 /** Scales the text and the drawing to a widget of any size from 110 x 40 dp. */
 export function computeWidgetLayout(content: WidgetContent, size: WidgetSize): WidgetLayout {
-  const { width, height } = size.width > 0 && size.height > 0 ? size : DEFAULT_SIZE;
-  const padding = clamp(Math.min(width * 0.07, height * 0.25), 10, 22);
+  const { width, height } = size.width > 0 && size.height > 0 ? size : DEFAULT_WIDGET_SIZE;
+  const padding = clampToRange(Math.min(width * 0.07, height * 0.25), { min: 10, max: 22 });
 
   function fitLine(text: string, maxFontSize: number): WidgetLine {
     const fittingFontSize = (width - 2 * padding) / (text.length * CHARACTER_WIDTH_EM);
     return { text, fontSize: Math.floor(Math.min(maxFontSize, fittingFontSize)) };
   }
 
-  const captionFontSize = clamp(height * 0.125, 12, 20);
+  const captionFontSize = clampToRange(height * 0.125, { min: 12, max: 20 });
   const lines = content
     ? [fitLine(content.weekday, captionFontSize), fitLine(content.time, Math.min(height * 0.4, 72))]
     : [
-        fitLine('No alarm set', clamp(height * 0.22, 16, 32)),
+        fitLine('No alarm set', clampToRange(height * 0.22, { min: 16, max: 32 })),
         fitLine('Tap to add one', captionFontSize),
       ];
 
@@ -67,8 +68,4 @@ function computeScene(size: WidgetSize, lines: WidgetLine[], padding: number): S
     sun: isBesideText || isBelowText ? sun : { ...sun, r: 0 },
     hillsHeight: radius * 1.15,
   };
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }

@@ -33,7 +33,7 @@ async function generateIcons(): Promise<void> {
     for (const { fileName, svg, widthPx } of IMAGES) {
       await page.setContent(`<body style="margin: 0; width: ${widthPx}px">${svg}</body>`);
       await page
-        .locator('svg')
+        .locator('body > svg')
         .screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), omitBackground: true });
     }
   } finally {

@@ -52,10 +52,10 @@ function readPackageLicense(directory: string): LicensedComponent {
 }
 
 /** Joins the hard-wrapped lines of each paragraph, so that a narrow screen can wrap them. */
-function readLicenseText(file: string, firstWords: string): string {
+function readLicenseText(file: string, startMarker: string): string {
   const text = readText('node_modules', file);
-  const startIndex = text.indexOf(firstWords);
-  if (startIndex < 0) throw new Error(`file=${file} does not contain firstWords="${firstWords}"`);
+  const startIndex = text.indexOf(startMarker);
+  if (startIndex < 0) throw new Error(`file=${file} does not contain startMarker="${startMarker}"`);
   return text
     .slice(startIndex)
     .trim()
@@ -83,10 +83,10 @@ export function collectLicenses(packageDirectories: readonly string[]): License[
     throw new Error(`LICENSE_SOURCES lacks licenseId=${unknown.licenseId} of ${unknown.name}`);
   }
   return Object.entries(LICENSE_SOURCES)
-    .map(([id, { title, file, firstWords }]) => ({
+    .map(([id, { title, file, startMarker }]) => ({
       title,
       notices: groupByCopyright(components.filter(({ licenseId }) => licenseId === id)),
-      text: readLicenseText(file, firstWords),
+      text: readLicenseText(file, startMarker),
     }))
     .filter(({ notices }) => notices.length > 0);
 }

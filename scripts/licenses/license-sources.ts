@@ -7,34 +7,34 @@ export interface LicensedComponent {
   copyright: string;
 }
 
-/** An installed copy of each license. The terms run from `firstWords` to the end of `file`. */
-export const LICENSE_SOURCES: Record<string, { title: string; file: string; firstWords: string }> =
+/** An installed copy of each license. The terms run from `startMarker` to the end of `file`. */
+export const LICENSE_SOURCES: Record<string, { title: string; file: string; startMarker: string }> =
   {
     'OFL-1.1': {
       title: 'SIL Open Font License 1.1',
       file: '@expo-google-fonts/outfit/LICENSE_FONT',
-      firstWords: 'PREAMBLE',
+      startMarker: 'PREAMBLE',
     },
     MIT: {
       title: 'MIT License',
       file: 'react/LICENSE',
-      firstWords: 'Permission is hereby granted',
+      startMarker: 'Permission is hereby granted',
     },
     'Apache-2.0': {
       title: 'Apache License 2.0',
       file: '@expo-google-fonts/material-symbols/LICENSE_FONT',
-      firstWords: 'TERMS AND CONDITIONS FOR USE',
+      startMarker: 'TERMS AND CONDITIONS FOR USE',
     },
     'BSD-3-Clause': {
       title: 'BSD 3-Clause License',
       file: 'hoist-non-react-statics/LICENSE.md',
-      firstWords: 'Redistribution and use',
+      startMarker: 'Redistribution and use',
     },
-    ISC: { title: 'ISC License', file: 'semver/LICENSE', firstWords: 'Permission to use' },
+    ISC: { title: 'ISC License', file: 'semver/LICENSE', startMarker: 'Permission to use' },
     '0BSD': {
       title: 'BSD Zero Clause License',
       file: 'tslib/LICENSE.txt',
-      firstWords: 'Permission to use',
+      startMarker: 'Permission to use',
     },
   };
 

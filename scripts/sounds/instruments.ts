@@ -1,4 +1,4 @@
-import { createLowPassFilter, type Random, SAMPLE_RATE_HZ } from './signal';
+import { createLowPassFilter, type RandomGenerator, SAMPLE_RATE_HZ } from './signal';
 import {
   applyEnvelope,
   computeFadeGain,
@@ -15,7 +15,7 @@ interface Note {
 }
 
 /** Returns the mono samples of one note, including its release. */
-export type Instrument = (note: Note, random: Random) => Float32Array;
+export type Instrument = (note: Note, random: RandomGenerator) => Float32Array;
 
 /** A vibration mode of a struck bar. `ratio` is relative to the note's frequency. */
 type BarMode = Omit<Overtone, 'frequencyHz'> & { ratio: number };
@@ -37,7 +37,7 @@ function createBarOvertones(note: Note, modes: BarMode[]): Overtone[] {
 }
 
 /** Short, randomly tuned modes: the transient of a hammer or finger on a soundboard. */
-function createSoundboardOvertones(amplitude: number, random: Random): Overtone[] {
+function createSoundboardOvertones(amplitude: number, random: RandomGenerator): Overtone[] {
   return listHarmonicNumbers(12).map((modeNumber) => ({
     frequencyHz: 115 * (modeNumber + 1 + random() / 2),
     amplitude: amplitude / Math.sqrt(modeNumber),

@@ -1,12 +1,12 @@
 import { convertDecibelsToGain, convertSecondsToSamples, type StereoSignal } from './signal';
 
 /** Leaves headroom for the peaks that Vorbis encoding and reconstruction add. */
-const CEILING = convertDecibelsToGain(-2);
+const MAX_AMPLITUDE = convertDecibelsToGain(-2);
 const ATTACK_SAMPLES = convertSecondsToSamples(0.02);
 const RELEASE_SAMPLES = convertSecondsToSamples(0.25);
 
 /**
- * Amplifies `loop` by `gainDb` and attenuates the peaks that then exceed `CEILING`. The gain curve
+ * Amplifies `loop` by `gainDb` and attenuates the peaks that then exceed `MAX_AMPLITUDE`. The gain curve
  * is smoothed in both directions and twice around the loop, so it is continuous at the boundary.
  */
 export function amplifyAndLimit(loop: StereoSignal, gainDb: number): StereoSignal {
@@ -14,7 +14,7 @@ export function amplifyAndLimit(loop: StereoSignal, gainDb: number): StereoSigna
   const sampleCount = left.length;
   const maxGain = convertDecibelsToGain(gainDb);
   const gains = Float64Array.from(left, (sample, index) =>
-    Math.min(maxGain, CEILING / Math.max(Math.abs(sample), Math.abs(right[index]!))),
+    Math.min(maxGain, MAX_AMPLITUDE / Math.max(Math.abs(sample), Math.abs(right[index]!))),
   );
 
   const constrainSlope = (index: number, neighborIndex: number, timeConstant: number): void => {

@@ -4,10 +4,10 @@ import { applyReverb, type ReverbSettings } from './reverb';
 import {
   convertDecibelsToGain,
   convertSecondsToSamples,
-  createRandom,
+  createRandomGenerator,
   createSilence,
   mixIntoLoop,
-  type Random,
+  type RandomGenerator,
   type StereoSignal,
 } from './signal';
 
@@ -42,7 +42,11 @@ function computeTimeSec(score: Score, positionBar: number, durationSec: number):
   return ((positionBar + shiftBars) / score.barVelocities.length) * durationSec;
 }
 
-function computeVelocity({ barVelocities }: Score, positionBar: number, random: Random): number {
+function computeVelocity(
+  { barVelocities }: Score,
+  positionBar: number,
+  random: RandomGenerator,
+): number {
   const barIndex = Math.floor(positionBar);
   const barProgress = positionBar - barIndex;
   const startVelocity = barVelocities[barIndex]!;
@@ -55,7 +59,7 @@ function computeVelocity({ barVelocities }: Score, positionBar: number, random: 
 /** Renders `score` as one period of a loop. The tempo follows from `durationSec`. */
 export function renderScore(score: Score, durationSec: number): StereoSignal {
   const loop = createSilence(convertSecondsToSamples(durationSec));
-  const random = createRandom();
+  const random = createRandomGenerator();
 
   for (const part of score.parts) {
     const panRad = ((part.pan + 1) * Math.PI) / 4;

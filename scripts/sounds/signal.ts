@@ -6,7 +6,7 @@ export interface StereoSignal {
 }
 
 /** Returns the next number of a sequence that is uniform in -1..1. */
-export type Random = () => number;
+export type RandomGenerator = () => number;
 
 export function convertSecondsToSamples(seconds: number): number {
   return Math.round(seconds * SAMPLE_RATE_HZ);
@@ -21,7 +21,7 @@ export function createSilence(sampleCount: number): StereoSignal {
 }
 
 /** A fixed-seed Lehmer generator, so that every run renders the same samples. */
-export function createRandom(): Random {
+export function createRandomGenerator(): RandomGenerator {
   const modulus = 2 ** 31 - 1;
   let state = 123_456_789;
   return () => {
