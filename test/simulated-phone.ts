@@ -2,6 +2,7 @@
 import { setImmediate as waitUntilIdle } from 'node:timers/promises';
 
 import { findAlarm, findRingSession, type StoredState } from '@/domain/alarm-state';
+import { SECOND_MS } from '@/domain/durations';
 import { convertLocalTimeToTimestamp } from '@/domain/local-time';
 import { findActiveRing, listRings } from '@/domain/ring-selection';
 import type { CollectionName, Settings } from '@/domain/settings';
@@ -9,7 +10,8 @@ import { getDefaultTrack } from '@/domain/track';
 import type { Services } from '@/services/create-services';
 import { getStorageKey } from '@/services/state-store';
 
-import { applyAlarmOverrides, createAlarmDraft, type AlarmOverrides } from './alarm-overrides';
+import { applyAlarmOverrides, type AlarmOverrides } from './alarm-overrides';
+import { importSelectedTrack, saveNewAlarm } from './app-setup';
 import { createFakeClock } from './fakes/clock';
 import { createAudioFile, type FakeFile } from './fakes/media-files';
 import { createFakeOperatingSystem } from './fakes/operating-system';
@@ -36,8 +38,9 @@ export async function createSimulatedPhone({
     if (/(Z|[+-]\d\d:\d\d)$/.test(time)) return Date.parse(time);
     const wallClock = new Date(`${time}Z`);
     const timeOfDay = { hour: wallClock.getUTCHours(), minute: wallClock.getUTCMinutes() };
-    const secondsMs = wallClock.getUTCSeconds() * 1000 + wallClock.getUTCMilliseconds();
-    return convertLocalTimeToTimestamp(time.slice(0, 10), timeOfDay, clock) + secondsMs;
+    const elapsedInMinuteMs =
+      wallClock.getUTCSeconds() * SECOND_MS + wallClock.getUTCMilliseconds();
+    return convertLocalTimeToTimestamp(time.slice(0, 10), timeOfDay, clock) + elapsedInMinuteMs;
   }
 
   /** Starts the process if it is dead, runs `action` and waits for everything that follows. */
@@ -122,12 +125,7 @@ export async function createSimulatedPhone({
     runInApp,
 
     addAlarm: (overrides: AlarmOverrides = {}) =>
-      runInApp(async ({ alarms }) => {
-        const draft = createAlarmDraft(alarms.createDraft(), overrides);
-        await alarms.save(draft);
-        if (overrides.enabled === false) await alarms.setEnabled(draft.id, false);
-        return draft.id;
-      }),
+      runInApp((services) => saveNewAlarm(services, overrides)),
     /** `{ enabled }` alone uses the list's switch; anything else is saved from the editor. */
     updateAlarm: (alarmId: string, { enabled, ...overrides }: AlarmOverrides) =>
       runInApp(async ({ alarms }) => {
@@ -143,12 +141,10 @@ export async function createSimulatedPhone({
       runInApp((services) => services.updateSettings(changes)),
     /** Imports a file, as an editor that stays open would. */
     addTrack: (title: string, overrides: Partial<FakeFile> = {}) =>
-      runInApp(async ({ media }) => {
-        media.retainFiles();
+      runInApp(async (services) => {
+        services.media.retainFiles();
         fakes.mediaFiles.nextSelection = [createAudioFile(`${title}.mp3`, overrides)];
-        const { tracks, failures } = await media.importTracks(1);
-        if (!tracks[0]) throw new Error(`Cannot import title=${title}: ${failures[0]?.cause}`);
-        return tracks[0].id;
+        return (await importSelectedTrack(services)).id;
       }),
     deleteTrackFile: (trackId: string) => fakes.mediaFiles.deleteFile(getTrack(trackId)?.uri ?? ''),
     /** Damages or restores the app's copy of a track. */

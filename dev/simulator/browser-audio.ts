@@ -9,7 +9,7 @@ export interface Playback {
   /** 0-100, read from the audio element. */
   volume: number;
   positionSec: number;
-  /** True while the browser's autoplay policy holds the sound back until the user clicks. */
+  /** True while the browser's autoplay policy blocks the sound until the user clicks. */
   isBlocked: boolean;
 }
 

@@ -27,7 +27,7 @@ import { createSampleData, type SampleData } from './sample-data';
 
 const LOAD_POLL_INTERVAL_MS = 10;
 
-export type PermissionChanges = Partial<Omit<PermissionStatus, 'granted'>> &
+type PermissionChanges = Partial<Omit<PermissionStatus, 'granted'>> &
   Partial<PermissionStatus['granted']>;
 
 export interface Simulator extends SampleData {

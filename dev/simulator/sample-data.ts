@@ -3,7 +3,8 @@ import { Asset } from 'expo-asset';
 import sampleAudioAsset from '@/assets/audio/open-meadow.ogg';
 import sampleImageAsset from '@/assets/images/adaptive-icon-background.png';
 import type { Services } from '@/services/create-services';
-import { createAlarmDraft, type AlarmOverrides } from '@/test/alarm-overrides';
+import type { AlarmOverrides } from '@/test/alarm-overrides';
+import { importSelectedTrack, saveNewAlarm } from '@/test/app-setup';
 
 import type { BrowserMediaFiles } from './browser-media-files';
 
@@ -40,7 +41,7 @@ export interface SampleData {
 }
 
 export function createSampleData(services: Services, mediaFiles: BrowserMediaFiles): SampleData {
-  const { alarms, media, trackPreview } = services;
+  const { media, trackPreview } = services;
 
   /** The import is retained until the next reload, as if by an editor that stays open. */
   async function selectAsset(asset: number, fileName: string): Promise<void> {
@@ -50,20 +51,16 @@ export function createSampleData(services: Services, mediaFiles: BrowserMediaFil
   }
 
   async function addAlarm(overrides: AlarmOverrides = {}): Promise<string> {
-    const draft = createAlarmDraft(alarms.createDraft(), overrides);
-    await alarms.save(draft);
-    if (overrides.enabled === false) await alarms.setEnabled(draft.id, false);
+    const alarmId = await saveNewAlarm(services, overrides);
     await services.reconcile();
-    return draft.id;
+    return alarmId;
   }
 
   return {
     addAlarm,
     addTrack: async (title, { isMissing } = {}) => {
       await selectAsset(sampleAudioAsset, `${title}.ogg`);
-      const { tracks, failures } = await media.importTracks(1);
-      const [track] = tracks;
-      if (!track) throw new Error(`Cannot import title=${title}: ${failures[0]?.cause}`);
+      const track = await importSelectedTrack(services);
       if (isMissing) {
         await mediaFiles.deleteFile(track.uri);
         // The app flags a track once it fails to play.

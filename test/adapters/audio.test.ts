@@ -62,12 +62,19 @@ it('creates a looping player that waits for play', () => {
   expect(calls).toEqual([]);
 });
 
-it('reports the playback state and position', () => {
+it('starts the native player on play', () => {
   const { player, calls } = createTestPlayer();
 
   player.play();
 
-  expect([calls, player.isPlaying(), player.getPositionSec()]).toEqual([['play'], true, 2.5]);
+  expect(calls).toEqual(['play']);
+});
+
+it('reports the playback state and position', () => {
+  const { player } = createTestPlayer();
+
+  expect(player.isPlaying()).toBe(true);
+  expect(player.getPositionSec()).toBe(2.5);
 });
 
 it.each([

@@ -29,11 +29,12 @@ beforeEach(() => {
 });
 
 describe('pickers', () => {
-  it('resolves to nothing if the user cancels', async () => {
-    expect([await mediaFiles.pickAudioFiles(), await mediaFiles.pickImageFile()]).toEqual([
-      [],
-      null,
-    ]);
+  it('resolves to an empty list if the audio picker is cancelled', async () => {
+    expect(await mediaFiles.pickAudioFiles()).toEqual([]);
+  });
+
+  it('resolves to null if the image picker is cancelled', async () => {
+    expect(await mediaFiles.pickImageFile()).toBeNull();
   });
 
   it('offers several audio files, also mislabelled ones, without copying them', async () => {
@@ -98,6 +99,11 @@ describe('stored files', () => {
     await expect(mediaFiles.copyFile(ORIGINAL_FILE, 'id.mp3')).rejects.toThrow('ENOSPC');
 
     expect(await mediaFiles.listFileUris()).toEqual([]);
+  });
+
+  it('reports the free space', () => {
+    disk.freeBytes = 100;
+
     expect(mediaFiles.getFreeSpaceBytes()).toBe(100);
   });
 

@@ -8,10 +8,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 const storage = createStorageAdapter();
 
-it('reads what it wrote, and null for an unknown key', async () => {
+it('reads what it wrote', async () => {
   await storage.setItem('alarms', '[]');
 
-  expect([await storage.getItem('alarms'), await storage.getItem('other')]).toEqual(['[]', null]);
+  expect(await storage.getItem('alarms')).toBe('[]');
+});
+
+it('reads null for an unknown key', async () => {
+  expect(await storage.getItem('other')).toBeNull();
 });
 
 it('rejects a failed read instead of reporting an empty store', async () => {

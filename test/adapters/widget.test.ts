@@ -49,9 +49,12 @@ it.each([
   expect(listTexts(await updateWidget(content))).toEqual(expectedTexts);
 });
 
-it('opens the app on a tap, and is labelled for screen readers', async () => {
+it('opens the app on a tap', async () => {
+  expect((await updateWidget(CONTENT)).props).toMatchObject({ clickAction: 'OPEN_APP' });
+});
+
+it('is labelled for screen readers', async () => {
   expect((await updateWidget(CONTENT)).props).toMatchObject({
-    clickAction: 'OPEN_APP',
     accessibilityLabel: 'Next alarm Wednesday 12:05 AM',
   });
 });
@@ -98,6 +101,9 @@ describe.each([
 
 it('hides the sun where it would lie behind the time', () => {
   expect(computeWidgetLayout(CONTENT, { width: 110, height: 40 }).scene.sun.r).toBe(0);
+});
+
+it('shows the sun where it fits beside the time', () => {
   expect(computeWidgetLayout(CONTENT, WIDGET_INFO).scene.sun.r).toBeGreaterThan(0);
 });
 

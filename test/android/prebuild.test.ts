@@ -188,19 +188,27 @@ describe('build inputs', () => {
   });
 
   it('points Gradle at the Maven directory of Notifee', () => {
-    const [path] = listCaptures(
+    const [repositoryPath] = listCaptures(
       readAppFile('../build.gradle'),
       /exclusiveContent[^]*?uri\("\$rootDir\/(.+?)"\)/g,
     );
 
-    expect(existsSync(resolveAppPath(`../${path}/app/notifee/core`))).toBe(true);
+    expect(existsSync(resolveAppPath(`../${repositoryPath}/app/notifee/core`))).toBe(true);
+  });
+});
+
+describe('autolinking', () => {
+  let output: string;
+
+  beforeAll(() => {
+    output = runTool('expo-modules-autolinking', ['resolve', '-p', 'android', '--json']);
   });
 
-  it('links the module, and builds the patched expo-audio from source', () => {
-    const output = runTool('expo-modules-autolinking', ['resolve', '-p', 'android', '--json']);
+  it.each(['AlarmRuntimeModule', 'AlarmRuntimePackage'])('links %s', (className) => {
+    expect(output).toContain(`${MODULE_PACKAGE}.${className}`);
+  });
 
-    expect(output).toContain(`${MODULE_PACKAGE}.AlarmRuntimeModule`);
-    expect(output).toContain(`${MODULE_PACKAGE}.AlarmRuntimePackage`);
+  it('builds the patched expo-audio from source', () => {
     expect(JSON.parse(output).configuration.buildFromSource).toContain('expo-audio');
   });
 });

@@ -2,6 +2,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { test } from './fixtures';
+import { getCenter } from './page-steps';
 
 const ALARM_COUNT = 30;
 /** The screen margin plus the card's border, in dp. */
@@ -11,9 +12,7 @@ const getCard = (page: Page, time: string): Locator =>
   page.getByRole('button', { name: new RegExp(`^${time}`) });
 
 async function swipeLeft(page: Page, target: Locator, distance: number): Promise<void> {
-  const box = await target.boundingBox();
-  if (!box) throw new Error('The swipe target has no bounding box');
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  const { x, y } = await getCenter(target);
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x - distance, y, { steps: 10 });

@@ -1,7 +1,8 @@
-/** A newcomer's first alarm, through the real screens, the simulator panel and the real player. */
+/** A new user's first alarm, through the real screens, the simulator panel and the real player. */
 import { expect, test, type Page } from '@playwright/test';
 
-import { collectConsoleProblems } from './fixtures';
+import { collectConsoleProblems, INITIAL_TIME } from './fixtures';
+import { getBoundingBox } from './page-steps';
 import { expandPreAlarmSection, importTracks, readMediaFixture } from './track-import';
 
 test.use({ viewport: { width: 1440, height: 900 } });
@@ -25,7 +26,7 @@ test('an alarm with an imported track rises, rings, snoozes and is dismissed', a
   const pressPanelButton = (name: string) => panel.getByRole('button', { name }).click();
   await page.goto('/');
   await pressPanelButton('Pause');
-  await page.evaluate(() => window.frames[0]?.simulator.setTime('2027-01-12T23:00'));
+  await page.evaluate((time) => window.frames[0]?.simulator.setTime(time), INITIAL_TIME);
 
   await test.step('create a 07:00 alarm with a 0 to 100 ramp of an imported track', async () => {
     await app.getByRole('button', { name: 'Add alarm' }).click();
@@ -64,11 +65,9 @@ test('an alarm with an imported track rises, rings, snoozes and is dismissed', a
   });
 
   await test.step('a slide dismisses the alarm', async () => {
-    await app
-      .getByRole('button', { name: 'Slide to dismiss' })
-      .hover({ position: { x: 36, y: 30 } });
-    const track = await app.getByRole('button', { name: 'Slide to dismiss' }).boundingBox();
-    if (!track) throw new Error('The slide control has no bounding box');
+    const slideControl = app.getByRole('button', { name: 'Slide to dismiss' });
+    await slideControl.hover({ position: { x: 36, y: 30 } });
+    const track = await getBoundingBox(slideControl);
     await page.mouse.down();
     await page.mouse.move(track.x + track.width, track.y + 30, { steps: 20 });
     await page.mouse.up();

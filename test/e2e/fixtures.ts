@@ -3,11 +3,11 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import type {} from '@/dev/simulator/create-simulator';
 
 /** A Tuesday evening. The clock is paused there when a test starts. */
-const INITIAL_TIME = '2027-01-12T23:00';
+export const INITIAL_TIME = '2027-01-12T23:00';
 
 export interface PreviewOptions {
   fontScale: number;
-  /** If set, each state of the catalogue is photographed instead of checked. */
+  /** If set, each state of the catalogue is saved as a screenshot instead of checked. */
   screenshotDirectory: string | null;
 }
 

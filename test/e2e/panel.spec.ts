@@ -1,11 +1,13 @@
 import { expect, test } from '@playwright/test';
 
+import { INITIAL_TIME } from './fixtures';
+
 test.use({ viewport: { width: 1440, height: 900 } });
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Pause' }).click();
-  await page.evaluate(() => window.frames[0]?.simulator.setTime('2027-01-12T23:00'));
+  await page.evaluate((time) => window.frames[0]?.simulator.setTime(time), INITIAL_TIME);
   await page.getByRole('button', { name: 'Add sample alarms' }).click();
   await expect(page.frameLocator('iframe').getByRole('switch')).toHaveCount(3);
 });

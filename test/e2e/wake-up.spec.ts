@@ -4,6 +4,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { DismissMethod } from '@/domain/alarm';
 
 import { test } from './fixtures';
+import { getCenter } from './page-steps';
 
 /** Rings an alarm and moves the pointer onto the control `name`, once that accepts touches. */
 async function ringAlarm(page: Page, method: DismissMethod, name: string): Promise<Locator> {
@@ -17,12 +18,6 @@ async function ringAlarm(page: Page, method: DismissMethod, name: string): Promi
   const control = page.getByRole('button', { name, exact: true });
   await control.hover({ position: { x: 36, y: 30 } });
   return control;
-}
-
-async function getCenter(control: Locator): Promise<{ x: number; y: number }> {
-  const box = await control.boundingBox();
-  if (!box) throw new Error('The control has no bounding box');
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 const expectDismissed = (page: Page): Promise<void> =>

@@ -4,7 +4,7 @@ import type { AudioPlayer, Ports } from '@/services/ports';
 /** The ports whose functions return no promise and change nothing. */
 const READ_ONLY_PORT_NAMES: readonly string[] = ['clock', 'system'];
 
-const DEAD_PLAYER: AudioPlayer = {
+const NO_OP_PLAYER: AudioPlayer = {
   setVolume: () => undefined,
   play: () => undefined,
   isPlaying: () => false,
@@ -12,12 +12,12 @@ const DEAD_PLAYER: AudioPlayer = {
   release: () => undefined,
 };
 
-/** Called before a port function runs, with a name such as `storage.setItem`. It may kill. */
+/** Called before each port call, with a name such as `storage.setItem`. May kill the process. */
 export type PortCallObserver = (callName: string) => void;
 
 export interface AppProcess {
   services: Services;
-  /** Releases the process's players and cuts it off from the ports. Its pending calls never end. */
+  /** Releases the process's players and disconnects the ports. Its later calls never settle. */
   kill(): void;
 }
 
@@ -27,7 +27,7 @@ export function startAppProcess(ports: Ports, observePortCall: PortCallObserver)
 
   function createPlayer(...args: Parameters<Ports['audio']['createPlayer']>): AudioPlayer {
     observePortCall('audio.createPlayer');
-    if (!isAlive) return DEAD_PLAYER;
+    if (!isAlive) return NO_OP_PLAYER;
     const player = ports.audio.createPlayer(...args);
     players.add(player);
     return {

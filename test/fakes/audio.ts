@@ -7,7 +7,7 @@ import { createAudioFile, type FakeFile, type FakeMediaFiles } from './media-fil
 /** How far into a `truncated` file playback fails. */
 const TRUNCATED_AT_SEC = 5;
 
-export interface FakePlayer extends AudioPlayer {
+interface FakePlayer extends AudioPlayer {
   title: string;
   /** 0-100. A new player is at full volume, as on a phone. */
   volume: number;

@@ -1,5 +1,6 @@
 /** Android's side of the contract: it starts and kills the process, fires triggers and ticks. */
 import { MINUTE_MS, TICK_INTERVAL_MS } from '@/domain/durations';
+import type { RingNotification } from '@/domain/notifications';
 import type { Services } from '@/services/create-services';
 import type { Ports } from '@/services/ports';
 
@@ -22,6 +23,8 @@ export interface FakeOperatingSystem {
   powerOff(): void;
   /** Starts the session service and reports a start entry, a boot, an update or a clock change. */
   sendSystemEvent(): void;
+  /** Displays the `notification` of a ring trigger, starts the process and reports it. */
+  deliverRingTrigger(notification: RingNotification): void;
   /** Returns the wall-clock time of the next trigger or start entry, or Infinity. */
   getNextTriggerAtMs(): number;
   /** Returns the time until the next trigger, start entry or tick, or Infinity. */
@@ -74,14 +77,18 @@ export function createFakeOperatingSystem(
     return nextAtMs;
   }
 
+  function deliverRingTrigger(notification: RingNotification): void {
+    if (!operatingSystem.canRunJavaScript) return;
+    notifications.ringNotification = notification;
+    startProcess();
+    void notifications.listener?.({ type: 'delivered' });
+  }
+
   function fireDueTriggers(): void {
     for (const [id, { triggerAtMs, notification }] of scheduler.ringTriggers) {
       if (triggerAtMs > clock.nowMs) continue;
       scheduler.ringTriggers.delete(id);
-      if (!operatingSystem.canRunJavaScript) continue;
-      notifications.ringNotification = notification;
-      startProcess();
-      void notifications.listener?.({ type: 'delivered' });
+      deliverRingTrigger(notification);
     }
     const futureTimesMs = scheduler.startTimesMs.filter((atMs) => atMs > clock.nowMs);
     if (futureTimesMs.length === scheduler.startTimesMs.length) return;
@@ -103,6 +110,7 @@ export function createFakeOperatingSystem(
     startProcess,
     killProcess,
     sendSystemEvent,
+    deliverRingTrigger,
     getNextTriggerAtMs,
     powerOff: () => {
       killProcess();

@@ -1,33 +1,18 @@
-/** The acceptance checks of the specification, each set up and observed through the screens. */
+/** The app's acceptance checks, each set up and observed through the screens. */
 import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { parseChannels } from '@/domain/color-contrast';
 import { SECOND_MS } from '@/domain/durations';
+import { WEEKDAY_NAMES } from '@/domain/format';
 import { MAIN_TONE_TITLE, NO_OUTPUTS } from '@/test/expected-outputs';
 import { createAudioFile, createImageFile } from '@/test/fakes/media-files';
-import { createSimulatedPhone } from '@/test/simulated-phone';
 
 import { openNewAlarm, openSection, setSliderValue, switchOff } from './editor-steps';
-import { renderApp, type RenderedApp } from './render-app';
+import { renderEmptyApp, type RenderedApp } from './render-app';
 import { queryButton, slideDismissControl } from './wake-up/controls';
-
-const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
-
-/** 2027-01-12 is a Tuesday. */
-async function renderEmptyApp(initialTime = '2027-01-12T23:00') {
-  const phone = await createSimulatedPhone({ initialTime });
-  return { phone, app: await renderApp(phone) };
-}
 
 /** Opens a new 08:00 alarm with 30 min of light and no music. */
 async function openLightAlarm(app: RenderedApp): Promise<void> {
@@ -41,14 +26,10 @@ async function openLightAlarm(app: RenderedApp): Promise<void> {
 async function readFillChannels(app: RenderedApp): Promise<number[]> {
   await app.advanceClockBy(2 * SECOND_MS);
   const { backgroundColor } = getAnimatedStyle(screen.getByTestId('light-color'));
-  const channels = String(backgroundColor).startsWith('#')
-    ? String(backgroundColor)
-        .match(/\w\w/g)
-        ?.map((byte) => parseInt(byte, 16))
-    : String(backgroundColor)
-        .match(/[\d.]+/g)
-        ?.map(Number);
-  return channels?.slice(0, 3) ?? [];
+  const color = String(backgroundColor);
+  if (color.startsWith('#'))
+    return parseChannels(color).map((channel) => Math.round(channel * 255));
+  return (color.match(/[\d.]+/g) ?? []).slice(0, 3).map(Number);
 }
 
 it('1: shows "No alarms yet" in the app and no alarm on the widget', async () => {

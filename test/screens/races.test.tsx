@@ -2,11 +2,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MAIN_TONE_TITLE } from '@/test/expected-outputs';
-import { createSimulatedPhone } from '@/test/simulated-phone';
 
 import { openNewAlarm } from './editor-steps';
 import { typeText } from './editor/controls';
-import { renderApp, type RenderedApp } from './render-app';
+import { renderEmptyApp, type RenderedApp } from './render-app';
 import { queryButton, renderMorning, slideDismissControl } from './wake-up/controls';
 
 /** Presses twice before anything has rendered or been stored. */
@@ -16,11 +15,6 @@ function pressTwice(app: RenderedApp, name: string | RegExp): Promise<void> {
     fireEvent.press(button);
     fireEvent.press(button);
   });
-}
-
-async function renderEmptyApp(initialTime: string) {
-  const phone = await createSimulatedPhone({ initialTime });
-  return { phone, app: await renderApp(phone) };
 }
 
 describe('double tap', () => {
@@ -116,10 +110,7 @@ describe('an alarm that fires', () => {
   it('covers the Undo toast', async () => {
     const { phone, app } = await renderMorning('06:59:57');
     await app.run(() => phone.addAlarm({ hour: 9 }));
-    const card = screen.getByRole('button', { name: /^09:00/ });
-    await app.run(() =>
-      fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
-    );
+    await app.performAction(/^09:00/, 'delete');
     expect(queryButton('Undo')).toBeVisible();
 
     await app.advanceClockTo('2027-01-13T07:00');

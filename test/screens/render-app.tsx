@@ -8,7 +8,7 @@ import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native'
 
 import { SECOND_MS } from '@/domain/durations';
 import { ServicesProvider } from '@/hooks/use-services';
-import type { SimulatedPhone } from '@/test/simulated-phone';
+import { createSimulatedPhone, type SimulatedPhone } from '@/test/simulated-phone';
 
 /** Each round runs the pending promises, then the timers that are due, then React's effects. */
 const FLUSH_ROUND_COUNT = 3;
@@ -86,6 +86,11 @@ export async function renderApp(phone: SimulatedPhone, { initialUrl = '/' } = {}
       const control = screen.getByRole(role, { name });
       return run(() => fireEvent.press(control));
     },
+    /** Performs a screen reader's action on the one control that has `role` and `name`. */
+    performAction: (name: string | RegExp, actionName: string, role = 'button') => {
+      const control = screen.getByRole(role, { name });
+      return run(() => fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }));
+    },
     pressBack: () => run(() => DeviceEventEmitter.emit('hardwareBackPress')),
     /** Delivers a deep link to the running app. */
     openLink: (path: string) =>
@@ -94,4 +99,10 @@ export async function renderApp(phone: SimulatedPhone, { initialUrl = '/' } = {}
     returnToApp: () => run(() => appStateListeners.forEach((listener) => listener('active'))),
     leaveApp: () => run(() => appStateListeners.forEach((listener) => listener('background'))),
   };
+}
+
+/** Renders the app without alarms. The default time is a Tuesday evening. */
+export async function renderEmptyApp(initialTime = '2027-01-12T23:00') {
+  const phone = await createSimulatedPhone({ initialTime });
+  return { phone, app: await renderApp(phone) };
 }

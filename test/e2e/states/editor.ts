@@ -1,11 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { AlarmOverrides } from '@/test/alarm-overrides';
 
 import { defineStates } from '../catalogue';
 import { openApp } from '../fixtures';
+import { expectText, LONGEST_LABEL, set12HourFormat } from '../page-steps';
 
-const LONGEST_LABEL = 'Wednesday morning swim with my teammates';
 const LONG_FILE_NAME = 'Nocturne_in_E-flat_major_Op_9_No_2_remastered_live_recording_1998_final';
 const WORK_ALARM: AlarmOverrides = {
   label: 'Work',
@@ -17,10 +17,6 @@ const WORK_ALARM: AlarmOverrides = {
 
 const pressButton = (page: Page, name: string | RegExp): Promise<void> =>
   page.getByRole('button', { name, exact: true }).click();
-const expectText = (page: Page, text: string): Promise<void> =>
-  expect(page.getByText(text).last()).toBeVisible();
-const set12HourFormat = (page: Page): Promise<void> =>
-  page.evaluate(() => window.simulator.services.updateSettings({ use24h: false }));
 
 async function openEditor(page: Page, overrides: AlarmOverrides = {}): Promise<void> {
   const alarm = { ...WORK_ALARM, ...overrides };

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { defineStates } from '../catalogue';
 import { openApp } from '../fixtures';
+import { getBoundingBox } from '../page-steps';
 
 const getWorkCard = (page: Page): Locator => page.getByRole('button', { name: /^06:30 Work/ });
 const expectText = (page: Page, text: string): Promise<void> =>
@@ -15,8 +16,7 @@ async function addSampleAlarms(page: Page): Promise<void> {
 /** Drags the card `distance` dp to the left and keeps the pointer down. */
 async function dragWorkCard(page: Page, distance: number): Promise<void> {
   await getWorkCard(page).hover({ position: { x: 200, y: 30 } });
-  const box = await getWorkCard(page).boundingBox();
-  if (!box) throw new Error('The card has no bounding box');
+  const box = await getBoundingBox(getWorkCard(page));
   await page.mouse.down();
   await page.mouse.move(box.x + 200 - distance, box.y + 30, { steps: 8 });
 }

@@ -4,16 +4,14 @@ import type { AlarmOverrides } from '@/test/alarm-overrides';
 
 import { defineStates } from '../catalogue';
 import { openApp } from '../fixtures';
+import { expectText, LONGEST_LABEL, set12HourFormat } from '../page-steps';
 
-const LONGEST_LABEL = 'Wednesday morning swim with my teammates';
 const LONG_TRACK_TITLE = 'Morning piano in a quiet room with rain on the window (2019 remaster)';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const expectText = (page: Page, text: string | RegExp): Promise<void> =>
-  expect(page.getByText(text).last()).toBeVisible();
 
-/** Adds a 07:00 alarm with 15 min of light, moves to `localTime` and lets the fill catch up. */
-async function ringAt(
+/** Adds a 07:00 alarm with 15 min of light, moves to `localTime` and waits for the fill's animation. */
+async function enterAlarmAt(
   page: Page,
   localTime: string,
   overrides: AlarmOverrides = {},
@@ -31,14 +29,14 @@ async function ringAt(
     .click({ trial: true });
 }
 
-async function ringWithImage(page: Page, localTime: string): Promise<void> {
+async function enterImageAlarmAt(page: Page, localTime: string): Promise<void> {
   const imageUri = await page.evaluate(() => window.simulator.addImage());
-  await ringAt(page, localTime, { screenLight: { mode: 'image', imageUri } });
+  await enterAlarmAt(page, localTime, { screenLight: { mode: 'image', imageUri } });
   await expect(page.getByTestId('light-image')).toBeVisible();
 }
 
 async function snoozeAlarm(page: Page, overrides: AlarmOverrides = {}): Promise<void> {
-  await ringAt(page, '07:00', overrides);
+  await enterAlarmAt(page, '07:00', overrides);
   await getButton(page, /^Snooze/).click();
   await page.evaluate(() => window.simulator.advanceTime(68_000));
   await expectText(page, 'Rings again at');
@@ -60,68 +58,65 @@ async function startTest(page: Page, elapsedMs: number, overrides: AlarmOverride
   await expectText(page, 'Stop test');
 }
 
-const select12HourFormat = (page: Page): Promise<void> =>
-  page.evaluate(() => window.simulator.services.updateSettings({ use24h: false }));
-
 defineStates({
   'wake-up-light-early': async (page) => {
-    await ringAt(page, '06:47', { preAlarm: { enabled: true } });
+    await enterAlarmAt(page, '06:47', { preAlarm: { enabled: true } });
     await expectText(page, 'Alarm at 07:00');
   },
 
   'wake-up-light-late-longest-content': async (page) => {
-    await select12HourFormat(page);
+    await set12HourFormat(page);
     const trackId = await page.evaluate(
       (title) => window.simulator.addTrack(title),
       LONG_TRACK_TITLE,
     );
     const preAlarm = { enabled: true, trackIds: [trackId] };
-    await ringAt(page, '06:55', { label: LONGEST_LABEL, preAlarm });
+    await enterAlarmAt(page, '06:55', { label: LONGEST_LABEL, preAlarm });
     await expectText(page, LONG_TRACK_TITLE);
   },
 
   'wake-up-stop-early': async (page) => {
-    await ringAt(page, '06:51');
+    await enterAlarmAt(page, '06:51');
     await getButton(page, 'Stop early').click();
     await expectText(page, 'Stop music and light');
   },
 
   'wake-up-dismiss-early': async (page) => {
-    await ringAt(page, '06:51');
+    await enterAlarmAt(page, '06:51');
     await getButton(page, 'Stop early').click();
     await getButton(page, 'Dismiss alarm').click();
     await expectText(page, 'Keep alarm');
   },
 
-  'wake-up-slide': (page) => ringAt(page, '07:00'),
+  'wake-up-slide': (page) => enterAlarmAt(page, '07:00'),
 
   'wake-up-tap-white': (page) =>
-    ringAt(page, '07:00', {
+    enterAlarmAt(page, '07:00', {
       screenLight: { colorHex: '#FFFFFF' },
       dismissConfig: { method: 'tap', maxSnoozes: 0 },
     }),
 
   'wake-up-hold-dark-blue': (page) =>
-    ringAt(page, '07:00', {
+    enterAlarmAt(page, '07:00', {
       screenLight: { colorHex: '#1A2FB0' },
       dismissConfig: { method: 'hold' },
     }),
 
   'wake-up-sum': async (page) => {
-    await ringAt(page, '07:00', { dismissConfig: { method: 'math' } });
+    await enterAlarmAt(page, '07:00', { dismissConfig: { method: 'math' } });
     await getButton(page, /^7$/).click();
   },
 
-  'wake-up-image-dim': (page) => ringWithImage(page, '06:50'),
+  'wake-up-image-dim': (page) => enterImageAlarmAt(page, '06:50'),
 
-  'wake-up-image': (page) => ringWithImage(page, '07:00'),
+  'wake-up-image': (page) => enterImageAlarmAt(page, '07:00'),
 
-  'wake-up-night': (page) => ringAt(page, '07:00', { screenLight: { enabled: false } }),
+  'wake-up-night': (page) => enterAlarmAt(page, '07:00', { screenLight: { enabled: false } }),
 
   'wake-up-battery-deferred': async (page) => {
-    await select12HourFormat(page);
+    await set12HourFormat(page);
     await page.evaluate(() => window.simulator.setBattery({ levelPct: 12 }));
-    await ringAt(page, '07:00', {
+    await enterAlarmAt(page, '07:00', {
       preAlarm: { enabled: true },
       screenLight: { colorHex: '#C9B8FF' },
     });

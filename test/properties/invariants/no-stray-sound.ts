@@ -5,12 +5,22 @@ import { DEFAULT_MUSIC_TITLE, MAIN_TONE_TITLE } from '@/test/expected-outputs';
 
 import { parseDay } from '../model/calendar';
 import { getOccurrenceId, listDueAlarms } from '../model/queries';
-import { listPlayingPlayers, type Invariant, type Simulation } from '../simulation/state';
+import {
+  listPlayingPlayers,
+  type ExpectedSound,
+  type Invariant,
+  type Simulation,
+} from '../simulation/state';
 import { SECOND_MS } from '../wall-clock';
 
 export const DEFAULT_TITLES = { preAlarm: DEFAULT_MUSIC_TITLE, mainSound: MAIN_TONE_TITLE };
 /** How long the fallback tone may continue once a track is audible. */
 const HANDOVER_MS = SECOND_MS;
+
+/** Returns true if `title` is in the list of the expected sound, or is that list's default. */
+export function isTrackOf({ alarm, listName }: ExpectedSound, title: string): boolean {
+  return title === DEFAULT_TITLES[listName] || title.startsWith(`${alarm.label} ${listName}`);
+}
 
 export function createNoStraySoundInvariant(simulation: Simulation): Invariant {
   const { model, phone } = simulation;
@@ -21,7 +31,7 @@ export function createNoStraySoundInvariant(simulation: Simulation): Invariant {
   function isLaterOccurrence(occurrenceId: string): boolean {
     const [alarmId, localDate = ''] = occurrenceId.split('/');
     const occurrence = model.alarms.find(({ id }) => id === alarmId)?.occurrence;
-    return simulation.isAppBehind && parseDay(localDate) > (occurrence?.day ?? Infinity);
+    return simulation.isAppStateStale && parseDay(localDate) > (occurrence?.day ?? Infinity);
   }
 
   function checkFallbackTone(occurrenceId: string): void {
@@ -40,8 +50,7 @@ export function createNoStraySoundInvariant(simulation: Simulation): Invariant {
       assert(expectedSound, `title=${player.title} plays while silence is expected`);
       const { alarm, listName } = expectedSound;
       assert(
-        player.title.startsWith(`${alarm.label} ${listName}`) ||
-          player.title === DEFAULT_TITLES[listName],
+        isTrackOf(expectedSound, player.title),
         `title=${player.title} plays instead of listName=${listName} of ${alarm.label}`,
       );
     }

@@ -79,8 +79,8 @@ export function createOutputLevelInvariant(simulation: Simulation): Invariant {
     if (isSteady && hasUpdated && !torch.isFailing) assert(torch.isOn, 'The steady torch is off');
   }
 
-  return ({ isAppAccountable, isTestRunning }) => {
-    if (!isAppAccountable || isTestRunning) return;
+  return ({ mustMatchModel, isTestRunning }) => {
+    if (!mustMatchModel || isTestRunning) return;
     const alarm = findActiveAlarm(model);
     checkSound(alarm);
     checkTorch(alarm);

@@ -7,15 +7,15 @@ import type { Invariant, Simulation } from '../simulation/state';
 import { MINUTE_MS, SECOND_MS } from '../wall-clock';
 
 /** The service ends by itself if the app, unable to read storage, never takes it over. */
-const UNATTENDED_WAKE_LOCK_MS = MINUTE_MS + SECOND_MS;
+const WAKE_LOCK_TIMEOUT_MS = MINUTE_MS + SECOND_MS;
 
 export function createReleaseInvariant({ model, phone }: Simulation): Invariant {
   const { clock, ticker, screen, notifications } = phone.fakes;
 
   return ({ isAppRunning, isTestRunning, expectedSound }) => {
     if (!isAppRunning) {
-      const heldMs = ticker.isRunning ? clock.monotonicMs - ticker.acknowledgedAtMs : 0;
-      assert(heldMs <= UNATTENDED_WAKE_LOCK_MS, `An idle wake lock is held: heldMs=${heldMs}`);
+      const idleMs = ticker.isRunning ? clock.monotonicMs - ticker.acknowledgedAtMs : 0;
+      assert(idleMs <= WAKE_LOCK_TIMEOUT_MS, `An idle wake lock is held: idleMs=${idleMs}`);
     }
     if (!isAppRunning || isTestRunning) return;
 
@@ -27,7 +27,10 @@ export function createReleaseInvariant({ model, phone }: Simulation): Invariant 
     );
     const held = phone.getHeldResources();
     assert(held.hasWakeLock || !isInUse, 'An alarm runs without the wake lock');
-    assert(held.areVolumeKeysCaptured === (phase === 'ringing'), 'Wrong volume key capture');
+    assert(
+      held.areVolumeKeysCaptured === (phase === 'ringing'),
+      `Unexpected areVolumeKeysCaptured=${held.areVolumeKeysCaptured} in phase=${phase}`,
+    );
     assert(expectedSound || !held.isSystemVolumeRaised, 'The system volume is still raised');
     if (isInUse) return;
 

@@ -33,7 +33,7 @@ export function createRingsOnTimeInvariant(simulation: Simulation): Invariant {
   const toneTimeoutsMs = new Map<string, number>();
 
   /** A late start that was killed before it told the system does not extend the tone's 10 min. */
-  function isSoundOwed(alarm: EnabledAlarm): boolean {
+  function isSoundRequired(alarm: EnabledAlarm): boolean {
     const hasToneTimedOut = (member: EnabledAlarm) =>
       (toneTimeoutsMs.get(getOccurrenceId(member)) ?? Infinity) <= clock.nowMs;
     return !simulation.hasFailedUpdate || !listSameMinuteAlarms(model, alarm).some(hasToneTimedOut);
@@ -66,9 +66,9 @@ export function createRingsOnTimeInvariant(simulation: Simulation): Invariant {
     }
 
     const isRingDue =
-      !simulation.isPlanStale && listDueAlarms(model, clock.nowMs).some(isSoundOwed);
+      !simulation.isPlanStale && listDueAlarms(model, clock.nowMs).some(isSoundRequired);
     const isMusicDue =
-      observation.isAppAccountable &&
+      observation.mustMatchModel &&
       observation.expectedSound?.listName === 'preAlarm' &&
       !audio.isFailing;
     const isPlayerAudible = listPlayingPlayers(simulation).some((player) => player.isAudible());

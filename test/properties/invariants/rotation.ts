@@ -9,14 +9,10 @@ import {
   type Invariant,
   type Simulation,
 } from '../simulation/state';
-import { DEFAULT_TITLES } from './no-stray-sound';
+import { DEFAULT_TITLES, isTrackOf } from './no-stray-sound';
 
 /** Three tracks that each take 3 s to fail use up the 10 s after which the default plays. */
 const SLOW_FAILURE_COUNT = 3;
-
-function isTrackOf({ alarm, listName }: ExpectedSound, title: string): boolean {
-  return title === DEFAULT_TITLES[listName] || title.startsWith(`${alarm.label} ${listName}`);
-}
 
 export function createRotationInvariant(simulation: Simulation): Invariant {
   const { model, phone, faults } = simulation;
@@ -36,9 +32,9 @@ export function createRotationInvariant(simulation: Simulation): Invariant {
     const isDefault = title === DEFAULT_TITLES[listName];
     assert(isDefault || order.includes(title), `title=${title} started after its removal`);
     const skippedTitles = order.slice(0, isDefault ? SLOW_FAILURE_COUNT : order.indexOf(title));
-    const isJustified =
+    const isSkipAllowed =
       faults.hasPlayerFailed || skippedTitles.every((skipped) => faults.damagedTitles.has(skipped));
-    assert(isJustified, `title=${title} started instead of expectedTitle=${order[0]}`);
+    assert(isSkipAllowed, `title=${title} started instead of expectedTitle=${order[0]}`);
 
     if (skippedTitles.length > 0)
       countEvent(simulation, isDefault ? 'default track' : 'track skip');

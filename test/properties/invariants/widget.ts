@@ -8,7 +8,15 @@ import type { EnabledAlarm, Model } from '../model/state';
 import type { Invariant, Simulation } from '../simulation/state';
 import { getWeekdayIndex } from '../wall-clock';
 
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
 
 function getNextRingMs(model: Model, alarm: EnabledAlarm): number {
   const { phase, mainAtMs } = alarm.occurrence;
@@ -24,16 +32,16 @@ function formatNextRing(model: Model): string | null {
   if (atMs === Infinity) return null;
   const wallClockMs = getWallClockMs(model.timeZone, atMs);
   const time = new Date(wallClockMs).toISOString().slice(11, 16);
-  return `${WEEKDAYS[getWeekdayIndex(wallClockMs)]} ${time}`;
+  return `${WEEKDAY_NAMES[getWeekdayIndex(wallClockMs)]} ${time}`;
 }
 
 export function createWidgetInvariant(simulation: Simulation): Invariant {
   return () => {
-    const { isAppBehind, isPlanStale, activity } = simulation;
+    const { isAppStateStale, isPlanStale, activity } = simulation;
     const isPlainTick =
       activity.portCallNames.has('ticker.acknowledgeTick') &&
       !activity.portCallNames.has('battery.getStatus');
-    if (isAppBehind || isPlanStale || isPlainTick) return;
+    if (isAppStateStale || isPlanStale || isPlainTick) return;
     const content = simulation.phone.getWidget();
     const text = content ? `${content.weekday} ${content.time}` : null;
     const expectedText = formatNextRing(simulation.model);

@@ -40,7 +40,7 @@ function reloadAlarm(alarm: ModelAlarm, stored: Alarm): void {
   const endedDays = stored.endedDates.map(parseDay);
   if (alarm.occurrence) {
     const hasEnded = !stored.enabled || endedDays.includes(alarm.occurrence.day);
-    assert(!hasEnded, `Storage has ended an occurrence that is still owed: alarmId=${alarm.id}`);
+    assert(!hasEnded, `Storage has ended an occurrence that is still pending: alarmId=${alarm.id}`);
   }
   alarm.endedDays = endedDays;
   alarm.skippedDay = stored.skippedDate === null ? null : parseDay(stored.skippedDate);

@@ -1,4 +1,4 @@
-/** What the sleeper can do to the active alarm. */
+/** What the user can do to the active alarm. */
 import { MINUTE_MS } from '../wall-clock';
 import {
   getOccurrenceId,

@@ -1,4 +1,4 @@
-/** What the specification says should be true. The model calls no rule of `domain/`. */
+/** The expected state of the alarms. The model calls no rule of `domain/`. */
 import { MINUTE_MS, SECOND_MS } from '../wall-clock';
 
 export const RING_TIMEOUT_MS = 10 * MINUTE_MS;

@@ -96,7 +96,7 @@ export async function createSimulation(
     faults: createFaults(),
     activity: { portCallNames: new Set(), killKind: null },
     statistics,
-    isAppBehind: false,
+    isAppStateStale: false,
     isPlanStale: false,
     hasFailedUpdate: false,
     hasRefusedWrite: false,

@@ -43,7 +43,7 @@ export function createDraft(simulation: Simulation, alarm: ModelAlarm, overrides
   return applyAlarmOverrides(stored, overrides);
 }
 
-function createEditor(simulation: Simulation, observe: Observe, { alarms }: Services) {
+function createEditRunner(simulation: Simulation, observe: Observe, { alarms }: Services) {
   const { model, phone } = simulation;
   const { storage } = phone.fakes;
 
@@ -115,5 +115,5 @@ function createEditor(simulation: Simulation, observe: Observe, { alarms }: Serv
 export async function runEditAction(simulation: Simulation, observe: Observe, action: EditAction) {
   const services = await openApp(simulation, observe);
   const alarm = selectAlarm(simulation, action.alarmIndex);
-  if (services && alarm) await createEditor(simulation, observe, services)(action, alarm);
+  if (services && alarm) await createEditRunner(simulation, observe, services)(action, alarm);
 }

@@ -10,7 +10,7 @@ async function killProcess(simulation: Simulation, observe: Observe): Promise<vo
   await observe();
 }
 
-/** Damages the tracks that are next in the list, so that the damage is met. */
+/** Damages the tracks that are next in the list, so that the app tries to play them. */
 async function damageTracks(
   simulation: Simulation,
   { alarmIndex, listName, trackCount, damage }: Extract<FaultAction, { type: 'damageTrack' }>,

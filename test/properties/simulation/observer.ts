@@ -16,7 +16,7 @@ import type { Model } from '../model/state';
 import { createCoverageCounter } from './coverage';
 import { canAppRun, countEvent, isAppRunning, type ExpectedSound, type Simulation } from './state';
 
-/** Waits until the app is idle, and then judges the fakes. */
+/** Waits until the app is idle, and then checks the invariants against the fakes. */
 export type Observe = () => Promise<void>;
 
 const BATTERY_THRESHOLD_PCT = 20;
@@ -53,29 +53,29 @@ function syncModelInputs({ model, phone }: Simulation): void {
 }
 
 /** Advances the model if the app ran or had to. Returns true if it had to. */
-function followApp(simulation: Simulation): boolean {
+function syncModelWithApp(simulation: Simulation): boolean {
   const { model, phone, faults, activity } = simulation;
   const { nowMs } = phone.fakes.clock;
   const hasPhaseChanged = listPhaseTimesMs(model).some(
     (atMs) => model.nowMs < atMs && atMs <= nowMs,
   );
-  const isWakeUpOwed =
+  const isWakeUpRequired =
     hasPhaseChanged &&
     canAppRun(simulation) &&
     !simulation.hasFailedUpdate &&
-    !simulation.isAppBehind &&
+    !simulation.isAppStateStale &&
     !simulation.isPlanStale &&
     (faults.withholding?.kind ?? 'ring') === 'ring';
   // The app reads the battery each time it brings its state up to date.
   const hasReconciled = activity.portCallNames.has('battery.getStatus');
   const hasTicked = activity.portCallNames.has('ticker.acknowledgeTick');
 
-  if (hasReconciled || hasTicked || isWakeUpOwed) {
+  if (hasReconciled || hasTicked || isWakeUpRequired) {
     syncModelInputs(simulation);
     advanceModel(model);
-    simulation.isAppBehind = false;
+    simulation.isAppStateStale = false;
   } else if (hasPhaseChanged) {
-    simulation.isAppBehind = true;
+    simulation.isAppStateStale = true;
   }
   if (!canAppRun(simulation)) simulation.hasFailedUpdate = true;
   if (isAppRunning(simulation)) {
@@ -83,17 +83,17 @@ function followApp(simulation: Simulation): boolean {
     simulation.hasFailedUpdate = false;
     if (hasReconciled && !phone.fakes.storage.isWriteFailing) simulation.hasRefusedWrite = false;
   }
-  return isWakeUpOwed;
+  return isWakeUpRequired;
 }
 
-function forgetUnsavedProgress(simulation: Simulation): void {
+function discardUnsavedProgress(simulation: Simulation): void {
   const { model, phone } = simulation;
   reloadModel(model, phone.getState());
   for (const alarm of model.alarms.filter(isEnabled)) {
     const { stoppedOccurrenceIds } = phone.fakes.scheduler;
     if (stoppedOccurrenceIds.includes(getOccurrenceId(alarm))) recordFallbackStop(model, alarm);
   }
-  simulation.isAppBehind = true;
+  simulation.isAppStateStale = true;
   simulation.hasFailedUpdate = true;
   simulation.isPlanStale ||= simulation.hasRefusedWrite;
   simulation.hasRefusedWrite = false;
@@ -107,17 +107,17 @@ export function createObserver(simulation: Simulation): Observe {
 
   return async () => {
     await waitUntilIdle();
-    const isWakeUpOwed = followApp(simulation);
+    const isWakeUpRequired = syncModelWithApp(simulation);
     const wasKilled = activity.killKind !== null;
     const isTestRunning = model.testStartedAtMs !== null;
     const expectedSound = getExpectedSound(model);
     if (wasKilled) model.testStartedAtMs = null;
     if (activity.killKind === 'midStep' || (wasKilled && simulation.hasRefusedWrite)) {
-      forgetUnsavedProgress(simulation);
+      discardUnsavedProgress(simulation);
     }
     const observation = {
       isAppRunning: isAppRunning(simulation),
-      isAppAccountable: !wasKilled && (isWakeUpOwed || isAppRunning(simulation)),
+      mustMatchModel: !wasKilled && (isWakeUpRequired || isAppRunning(simulation)),
       wasKilled,
       isTestRunning,
       expectedSound,

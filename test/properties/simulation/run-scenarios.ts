@@ -61,7 +61,7 @@ async function runMorning(simulation: Simulation, observe: Observe, morning: Mor
   await repairTracks(simulation);
 }
 
-export async function runScenario(scenario: Scenario, statistics: Statistics): Promise<void> {
+async function runScenario(scenario: Scenario, statistics: Statistics): Promise<void> {
   const simulation = await createSimulation(scenario, statistics);
   const observe = createObserver(simulation);
   for (const morning of scenario.mornings) await runMorning(simulation, observe, morning);

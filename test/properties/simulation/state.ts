@@ -18,7 +18,7 @@ export interface Faults {
 }
 
 /** What has happened since the last observation. */
-export interface Activity {
+interface Activity {
   portCallNames: Set<string>;
   killKind: 'betweenSteps' | 'midStep' | null;
 }
@@ -36,7 +36,7 @@ export interface Simulation {
   activity: Activity;
   statistics: Statistics;
   /** True while a fault keeps the app from acting on a phase change that has passed. */
-  isAppBehind: boolean;
+  isAppStateStale: boolean;
   /** True while a force stop or a kill has left the system without the app's latest triggers. */
   isPlanStale: boolean;
   /** True from a kill in mid-update, a locked boot or a failed read until the app runs again. */
@@ -48,8 +48,8 @@ export interface Simulation {
 /** One instant, after the app has finished reacting to it. */
 export interface Observation {
   isAppRunning: boolean;
-  /** True if no fault excuses a difference between the app's outputs and the model. */
-  isAppAccountable: boolean;
+  /** True if no fault permits a difference between the app's outputs and the model. */
+  mustMatchModel: boolean;
   wasKilled: boolean;
   isTestRunning: boolean;
   expectedSound: ExpectedSound | null;

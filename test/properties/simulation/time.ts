@@ -10,11 +10,11 @@ const TICK_COUNT_AFTER_CHANGE = 2;
 
 function withholdDueTriggers(simulation: Simulation): void {
   const { phone, faults } = simulation;
-  const { clock, scheduler, notifications } = phone.fakes;
+  const { clock, scheduler } = phone.fakes;
   if (!faults.withholding) return;
   const { kind, delaySec } = faults.withholding;
 
-  function withhold(deliver: () => void): void {
+  function withholdDelivery(deliver: () => void): void {
     countEvent(simulation, delaySec === null ? 'fault: lost trigger' : 'fault: late trigger');
     if (delaySec === null) return;
     const atMonotonicMs = clock.monotonicMs + delaySec * SECOND_MS;
@@ -24,16 +24,11 @@ function withholdDueTriggers(simulation: Simulation): void {
   for (const [id, trigger] of scheduler.ringTriggers) {
     if (kind === 'start' || trigger.triggerAtMs > clock.nowMs) continue;
     scheduler.ringTriggers.delete(id);
-    withhold(() => {
-      if (!phone.operatingSystem.canRunJavaScript) return;
-      notifications.ringNotification = trigger.notification;
-      phone.operatingSystem.startProcess();
-      void notifications.listener?.({ type: 'delivered' });
-    });
+    withholdDelivery(() => phone.operatingSystem.deliverRingTrigger(trigger.notification));
   }
   if (kind !== 'ring' && scheduler.startTimesMs.some((atMs) => atMs <= clock.nowMs)) {
     scheduler.startTimesMs = scheduler.startTimesMs.filter((atMs) => atMs > clock.nowMs);
-    withhold(phone.operatingSystem.sendSystemEvent);
+    withholdDelivery(phone.operatingSystem.sendSystemEvent);
   }
 }
 

@@ -1,4 +1,4 @@
-/** What the sleeper does about a ring, applied to the app and to the model. */
+/** What the user does about a ring, applied to the app and to the model. */
 import assert from 'node:assert/strict';
 
 import type { Services } from '@/services/create-services';

@@ -5,8 +5,6 @@ import type { AlarmOverrides } from '@/test/alarm-overrides';
 import { renderApp, type RenderedApp } from '@/test/screens/render-app';
 import { createSimulatedPhone, type SimulatedPhone } from '@/test/simulated-phone';
 
-export const WEEKDAYS = [0, 1, 2, 3, 4];
-
 /** Returns a phone at 23:00 on a Tuesday. */
 export function createPhone(): Promise<SimulatedPhone> {
   return createSimulatedPhone({ initialTime: '2027-01-12T23:00' });
@@ -30,14 +28,4 @@ export async function renderEditor(overrides: AlarmOverrides = {}, existingPhone
 export function typeText(app: RenderedApp, label: string, text: string): Promise<void> {
   const input = screen.getByLabelText(label);
   return app.run(() => fireEvent.changeText(input, text));
-}
-
-export function performAction(
-  app: RenderedApp,
-  role: string,
-  name: string | RegExp,
-  actionName: string,
-): Promise<void> {
-  const control = screen.getByRole(role, { name });
-  return app.run(() => fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }));
 }

@@ -4,9 +4,10 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SECOND_MS } from '@/domain/durations';
+import { WEEKDAYS } from '@/test/expected-outputs';
 import { renderApp } from '@/test/screens/render-app';
 
-import { createPhone, renderEditor, typeText, WEEKDAYS } from './controls';
+import { createPhone, renderEditor, typeText } from './controls';
 
 async function renderNewAlarm({ use24h = true } = {}) {
   const phone = await createPhone();

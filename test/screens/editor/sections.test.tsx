@@ -2,16 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { GENTLE_TRACK_IDS } from '@/constants/built-in-tracks';
 import { SECOND_MS } from '@/domain/durations';
+import { WEEKDAYS } from '@/test/expected-outputs';
 import { createAudioFile, createImageFile } from '@/test/fakes/media-files';
+import { openSection } from '@/test/screens/editor-steps';
 
-import { createPhone, performAction, renderEditor, WEEKDAYS } from './controls';
+import { createPhone, renderEditor } from './controls';
 
 const [FIRST_LIGHT, STILL_WATER, OPEN_MEADOW] = GENTLE_TRACK_IDS;
 const FULL_TRACK_IDS = Array.from({ length: 100 }, (_, index) => `track-${index}`);
 
 async function renderSection(title: string, ...editorArgs: Parameters<typeof renderEditor>) {
   const editor = await renderEditor(...editorArgs);
-  await editor.app.press(new RegExp(`^${title},`));
+  await openSection(editor.app, title);
   return editor;
 }
 
@@ -82,7 +84,7 @@ describe('tracks', () => {
 
   it('keeps Next on its track when an accessibility action moves it', async () => {
     const { app, saveAlarm } = await renderSection('Pre-alarm sound');
-    await performAction(app, 'button', /^Reorder First Light/, 'moveDown');
+    await app.performAction(/^Reorder First Light/, 'moveDown');
     expect((await saveAlarm())?.preAlarm).toMatchObject({
       trackIds: [STILL_WATER, FIRST_LIGHT, OPEN_MEADOW],
       nextTrackIndex: 1,
@@ -149,7 +151,7 @@ describe('parameters', () => {
     ['Dismiss and snooze', 'Max snoozes', { dismissConfig: { maxSnoozes: 2 } }],
   ])('saves the slider of %s named %s', async (title, name, expectedFields) => {
     const { app, saveAlarm } = await renderSection(title);
-    await performAction(app, 'slider', name, 'decrement');
+    await app.performAction(name, 'decrement', 'slider');
     expect(await saveAlarm()).toMatchObject(expectedFields);
   });
 
@@ -176,7 +178,7 @@ describe('screen light', () => {
   it('saves a custom color', async () => {
     const screenLight = { colorHex: '#FF0000' };
     const { app, saveAlarm } = await renderSection('Screen light', { screenLight });
-    await performAction(app, 'slider', 'Hue', 'increment');
+    await app.performAction('Hue', 'increment', 'slider');
     expect((await saveAlarm())?.screenLight.colorHex).toBe('#FF0400');
   });
 

@@ -2,12 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/durations';
 import { MAX_ALARM_COUNT } from '@/domain/limits';
+import { WEEKDAYS } from '@/test/expected-outputs';
 import { renderApp, type RenderedApp } from '@/test/screens/render-app';
 import { createSimulatedPhone } from '@/test/simulated-phone';
 
 import { getCard, INITIAL_TIME, renderList } from './render-list';
-
-const WEEKDAYS = [0, 1, 2, 3, 4];
 
 const getSwitch = () => screen.getByRole('switch', { name: 'Alarm 07:00' });
 

@@ -36,9 +36,7 @@ it('keeps the alarm on a short swipe', async () => {
 it('deletes the alarm through the accessibility action', async () => {
   const { app, phone, alarmId } = await renderList();
 
-  await app.run(() =>
-    fireEvent(getCard(), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
-  );
+  await app.performAction(/^07:00/, 'delete');
 
   expect(phone.getAlarm(alarmId)).toBeUndefined();
 });

@@ -155,7 +155,7 @@ describe('over the lock screen', () => {
 });
 
 describe('crash', () => {
-  const crash = (): never => {
+  const throwError = (): never => {
     throw new Error('Simulated crash');
   };
 
@@ -166,7 +166,9 @@ describe('crash', () => {
 
   async function renderCrashedSettings() {
     const rendered = await renderMorning('06:59');
-    const versionSpy = jest.spyOn(rendered.app.services, 'getAppVersion').mockImplementation(crash);
+    const versionSpy = jest
+      .spyOn(rendered.app.services, 'getAppVersion')
+      .mockImplementation(throwError);
     await rendered.app.press('Settings');
     return { ...rendered, versionSpy };
   }
@@ -189,7 +191,7 @@ describe('crash', () => {
 
   it('can dismiss the alarm when the wake-up screen itself crashes', async () => {
     const { phone, app } = await renderMorning('06:59');
-    jest.spyOn(app.services.wakeUp, 'refreshScreen').mockImplementation(crash);
+    jest.spyOn(app.services.wakeUp, 'refreshScreen').mockImplementation(throwError);
     await app.advanceClockTo('2027-01-13T07:00');
 
     await app.press('Dismiss alarm');

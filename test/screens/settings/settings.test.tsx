@@ -1,21 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SECOND_MS } from '@/domain/durations';
-import { renderApp, type RenderedApp } from '@/test/screens/render-app';
+import { renderApp, renderEmptyApp } from '@/test/screens/render-app';
 import { createSimulatedPhone } from '@/test/simulated-phone';
 
 async function renderSettings() {
-  const phone = await createSimulatedPhone({ initialTime: '2027-01-12T23:00' });
-  const app = await renderApp(phone);
+  const { phone, app } = await renderEmptyApp();
   await app.press('Settings');
   return { phone, app };
-}
-
-function incrementSlider(app: RenderedApp, name: string): Promise<unknown> {
-  const slider = screen.getByRole('slider', { name });
-  return app.run(() =>
-    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
-  );
 }
 
 it('returns to the list from a deep link', async () => {
@@ -91,7 +83,7 @@ describe('battery guard', () => {
   it('stores the level', async () => {
     const { app, phone } = await renderSettings();
 
-    await incrementSlider(app, 'Battery level');
+    await app.performAction('Battery level', 'increment', 'slider');
 
     expect(phone.getState().settings.batteryThresholdPct).toBe(21);
   });
@@ -133,7 +125,7 @@ describe('defaults for new alarms', () => {
     await app.press(/^Main sound/);
     phone.fakes.storage.writtenKeys = [];
 
-    for (let step = 0; step < 3; step++) await incrementSlider(app, 'Volume');
+    for (let step = 0; step < 3; step++) await app.performAction('Volume', 'increment', 'slider');
     await app.advanceClockBy(SECOND_MS);
 
     expect(phone.fakes.storage.writtenKeys).toEqual(['dawnsong.settings']);

@@ -54,9 +54,4 @@ export async function submitAnswer(app: RenderedApp, answer: number): Promise<vo
   await app.press('Check answer');
 }
 
-export function performAccessibilityAction(app: RenderedApp, name: string, actionName: string) {
-  const control = screen.getByRole('button', { name });
-  return app.run(() => fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }));
-}
-
 export const queryButton = (name: string | RegExp) => screen.queryByRole('button', { name });

@@ -3,7 +3,6 @@ import { AccessibilityInfo } from 'react-native';
 
 import {
   holdDismissControl,
-  performAccessibilityAction,
   queryButton,
   readExpectedAnswer,
   renderMorning,
@@ -105,14 +104,14 @@ describe.each([
 
   it('dismisses through the named action', async () => {
     const { phone, app } = await renderRinging(method);
-    await performAccessibilityAction(app, name, 'dismissAlarm');
+    await app.performAction(name, 'dismissAlarm');
     expect(phone.getWakeUpView()).toBeNull();
   });
 
   it('dismisses on a double tap only after a confirmation', async () => {
     const { phone, app } = await renderRinging(method);
 
-    await performAccessibilityAction(app, name, 'activate');
+    await app.performAction(name, 'activate');
     expect(phone.getWakeUpView()?.session.state).toBe('main');
 
     await app.press('Dismiss alarm');
