@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -16,7 +16,10 @@ interface AddTracksRowProps {
 }
 
 /** The "Add tracks" button, which the progress of an import replaces. */
-export function AddTracksRow({ importedCount, onPress }: AddTracksRowProps): ReactElement {
+export const AddTracksRow = memo(function AddTracksRow({
+  importedCount,
+  onPress,
+}: AddTracksRowProps): ReactElement {
   const { colors } = useTheme();
   if (importedCount !== null) {
     return (
@@ -38,7 +41,7 @@ export function AddTracksRow({ importedCount, onPress }: AddTracksRowProps): Rea
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TARGET_SIZE },

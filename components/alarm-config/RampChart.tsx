@@ -1,4 +1,4 @@
-import { useId, useState, type ReactElement } from 'react';
+import { memo, useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
@@ -32,6 +32,35 @@ function computeY(volume: number): number {
   return DOT_RADIUS + (PLOT_HEIGHT - 2 * DOT_RADIUS) * (1 - volume / VOLUME_RANGE.max);
 }
 
+interface PlotBackgroundProps {
+  width: number;
+  gradientId: string;
+}
+
+/** The grid and the fill's gradient, which a drag of a slider does not change. */
+const PlotBackground = memo(function PlotBackground({
+  width,
+  gradientId,
+}: PlotBackgroundProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={colors.secondary} stopOpacity={0.5} />
+          <Stop offset="1" stopColor={colors.secondary} stopOpacity={0.04} />
+        </LinearGradient>
+      </Defs>
+      <Path
+        d={GRID_VOLUMES.map((volume) => `M0 ${computeY(volume)}H${width}`).join('')}
+        stroke={colors.outline}
+        strokeOpacity={0.4}
+        strokeDasharray="2 5"
+      />
+    </>
+  );
+});
+
 export function RampChart({ preAlarm, mainTime }: RampChartProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
@@ -60,18 +89,7 @@ export function RampChart({ preAlarm, mainTime }: RampChartProps): ReactElement 
     >
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <Svg width={width} height={PLOT_HEIGHT}>
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.secondary} stopOpacity={0.5} />
-              <Stop offset="1" stopColor={colors.secondary} stopOpacity={0.04} />
-            </LinearGradient>
-          </Defs>
-          <Path
-            d={GRID_VOLUMES.map((volume) => `M0 ${computeY(volume)}H${width}`).join('')}
-            stroke={colors.outline}
-            strokeOpacity={0.4}
-            strokeDasharray="2 5"
-          />
+          <PlotBackground width={width} gradientId={gradientId} />
           <Path d={`${linePath}V${computeY(0)}H${start.x}Z`} fill={`url(#${gradientId})`} />
           <Path d={linePath} stroke={colors.secondary} strokeWidth={2.5} />
           <Circle cx={start.x} cy={start.y} r={DOT_RADIUS} fill={colors.secondary} />

@@ -33,6 +33,7 @@ export function SoundSection({
   const importedTracks = useSnapshot(({ state }) => state.tracks);
   const tracks = useMemo(() => resolveTracks(trackIds, importedTracks), [trackIds, importedTracks]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useCallback(() => setIsSheetOpen(true), []);
   const changeTrackIds = useCallback<TrackIdsChangeHandler>(
     (update) => onChangeList((list) => replaceTrackIds(list, update(list.trackIds))),
     [onChangeList],
@@ -51,10 +52,7 @@ export function SoundSection({
           nextTrackId={findNextPlayableTrack(tracks, nextTrackIndex)?.id}
           onChange={changeTrackIds}
         />
-        <AddTracksRow
-          importedCount={trackImport.importedCount}
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <AddTracksRow importedCount={trackImport.importedCount} onPress={openSheet} />
       </Section>
       {isSheetOpen && (
         <TrackSheet
