@@ -29,6 +29,14 @@ export function createAlarmState(stored: StoredState): AlarmState {
   return { ...stored, testRun: null, openedOccurrenceId: null };
 }
 
+/** Returns true if damaged storage left no alarm, and the user has not acknowledged that yet. */
+export function hasLostAllAlarms({ alarms, settings }: StoredState): boolean {
+  return (
+    alarms.length === 0 &&
+    settings.storageProblems.some(({ collection }) => collection === 'alarms')
+  );
+}
+
 export function findAlarm(state: StoredState, alarmId: string): Alarm | undefined {
   return state.alarms.find((alarm) => alarm.id === alarmId);
 }

@@ -6,7 +6,7 @@ import {
   getNextTransitionAtMs,
   type AdvanceContext,
 } from '@/domain/advance-ring-sessions';
-import { createAlarmState, type AlarmState } from '@/domain/alarm-state';
+import { createAlarmState, hasLostAllAlarms, type AlarmState } from '@/domain/alarm-state';
 import { UNKNOWN_BATTERY_STATUS } from '@/domain/battery-guard';
 import { UserFacingError } from '@/domain/errors';
 import type { TimeContext } from '@/domain/local-time';
@@ -22,7 +22,7 @@ import { createStateStore } from './state-store';
 import { publishDisplays, publishTriggers, reportMissedRings } from './system-publisher';
 import { readTimeContext } from './time-context';
 
-export type Transition = (state: AlarmState, time: TimeContext) => AlarmState;
+type Transition = (state: AlarmState, time: TimeContext) => AlarmState;
 
 export interface AlarmEngine {
   /**
@@ -58,9 +58,7 @@ export function createAlarmEngine(ports: Ports, snapshots: SnapshotStore): Alarm
     if (snapshot.status === 'ready') return snapshot.state;
     try {
       const stored = await store.load();
-      areTriggersFrozen =
-        stored.alarms.length === 0 &&
-        stored.settings.storageProblems.some(({ collection }) => collection === 'alarms');
+      areTriggersFrozen = hasLostAllAlarms(stored);
       return createAlarmState(stored);
     } catch (cause) {
       snapshots.update({ status: 'unavailable' });
@@ -88,7 +86,7 @@ export function createAlarmEngine(ports: Ports, snapshots: SnapshotStore): Alarm
         { cause },
       );
     }
-    areTriggersFrozen = false;
+    if (collection === 'alarms' || !hasLostAllAlarms(state)) areTriggersFrozen = false;
   }
 
   async function updateAlarmState(
@@ -130,8 +128,8 @@ export function createAlarmEngine(ports: Ports, snapshots: SnapshotStore): Alarm
       areTriggersFrozen || publishTriggers(ports, state, options),
       publishDisplays(ports, state),
     ]);
-    if (hasSchedulingFailed === isScheduled)
-      snapshots.update({ hasSchedulingFailed: !isScheduled });
+    const hasFailed = !isScheduled;
+    if (hasFailed !== hasSchedulingFailed) snapshots.update({ hasSchedulingFailed: hasFailed });
     // The wake lock is held until the last queued update has been published.
     if (!stateMutex.isLocked() && snapshots.getSnapshot().state === state) outputs.stopIdleTicker();
   }

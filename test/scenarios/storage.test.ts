@@ -131,6 +131,22 @@ describe('other damage', () => {
     await phone.openApp();
     expect(phone.fakes.storage.values.get(ALARMS_KEY)).toBe(damagedText);
   });
+
+  it('that loses every alarm keeps their triggers through an unrelated edit', async () => {
+    const { phone } = await createDamagedPhone(() => 'not JSON');
+    await phone.updateSettings({ themeMode: 'light' });
+    expect(phone.fakes.scheduler.fallbackEntries).toHaveLength(8);
+  });
+
+  it('that loses one alarm still reschedules the others', async () => {
+    const { phone } = await createDamagedPhone(({ data }) =>
+      JSON.stringify({ version: 1, data: [null, data[1]] }),
+    );
+    await phone.rebootDevice();
+    expect(phone.fakes.scheduler.fallbackEntries[0].triggerAtMs).toBe(
+      phone.parseTime('2027-01-13T09:00:15'),
+    );
+  });
 });
 
 describe('a read that throws', () => {
@@ -247,6 +263,22 @@ describe('a kill before any one write of a morning', () => {
       ]);
       expect(phone.getMissedNotifications()).toEqual([]);
     }
+  });
+});
+
+describe('a ring session', () => {
+  it.each([
+    ['light', (phone) => phone.advanceClockTo('2027-01-13T06:55')],
+    ['main', (phone) => phone.advanceClockTo('2027-01-13T07:01')],
+    ['dismissed', (phone) => ringAndDismiss(phone, 13)],
+    ['missed', (phone) => phone.advanceClockTo('2027-01-13T07:10')],
+  ])('in the state "%s" is read back unchanged', async (_state, enterState) => {
+    const { phone, alarmId } = await createPhoneWithAlarm({ screenLight: { enabled: true } });
+    await enterState(phone);
+    const expectedSession = phone.getRingSession(alarmId);
+    await phone.rebootDevice();
+    expect(phone.getRingSession(alarmId)).toEqual(expectedSession);
+    expect(phone.getState().settings.storageProblems).toEqual([]);
   });
 });
 
