@@ -95,8 +95,7 @@ export type AlarmDraft = z.infer<typeof alarmDraftSchema>;
 export type Alarm = z.infer<typeof alarmSchema>;
 export type DismissMethod = AlarmConfig['dismissConfig']['method'];
 
-export const SOUND_NAMES = ['preAlarm', 'mainSound'] as const;
-export type SoundName = (typeof SOUND_NAMES)[number];
+export type SoundName = 'preAlarm' | 'mainSound';
 
 export const PRE_ACTION_NAMES = ['preAlarm', 'screenLight', 'flashLight'] as const;
 export type PreActionName = (typeof PRE_ACTION_NAMES)[number];

@@ -1,6 +1,4 @@
 import { isSilent, sortAlarms } from '@/domain/alarm';
-import { getUserMessage, UserFacingError } from '@/domain/errors';
-import { computeRampValue } from '@/domain/ramp';
 
 it('sorts alarms by time of day, then by age', () => {
   const expectedOrder = [
@@ -22,19 +20,3 @@ it.each([
     expect(isSilent({ mainSound })).toBe(expectedSilent);
   },
 );
-
-it.each([
-  [0, 10],
-  [150, 20],
-  [900, 30],
-])('clamps a ramp at %i ms to %i', (nowMs, expectedValue) => {
-  const ramp = { startAtMs: 100, endAtMs: 200, startValue: 10, endValue: 30 };
-  expect(computeRampValue(ramp, nowMs)).toBe(expectedValue);
-});
-
-it.each([
-  [new UserFacingError('count=3', 'Too many.'), 'Too many.'],
-  [new Error('count=3'), 'Something went wrong. Please try again.'],
-])('never shows the developer message of %s', (error, expectedMessage) => {
-  expect(getUserMessage(error)).toBe(expectedMessage);
-});

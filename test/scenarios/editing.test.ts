@@ -129,6 +129,17 @@ describe('saving', () => {
     await expect(saveDraft(phone, overrides)).rejects.toThrow();
     expect(phone.getState().alarms).toEqual([]);
   });
+
+  it('a label edit does not mark the alarm as awaiting permission', async () => {
+    const { phone, alarmId } = await createPhoneWithAlarm();
+    await phone.updateAlarm(alarmId, { label: 'Gym' });
+    expect(phone.getAlarm(alarmId)?.isAwaitingPermission).toBe(false);
+  });
+
+  it.each([4, 51])('refuses a battery threshold of %i', async (batteryThresholdPct) => {
+    const phone = await createPhone();
+    await expect(phone.updateSettings({ batteryThresholdPct })).rejects.toThrow();
+  });
 });
 
 describe('the required permissions', () => {
@@ -167,6 +178,14 @@ describe('the required permissions', () => {
     await phone.updateAlarm(alarmId, { enabled: true });
     expect(phone.getAlarm(alarmId)).toMatchObject({ enabled: true, isAwaitingPermission: false });
   });
+
+  it('switch a running alarm off when it is saved after they were revoked', async () => {
+    const { phone, alarmId } = await createPhoneWithAlarm();
+    phone.fakes.permissions.status.granted.notifications = false;
+    phone.fakes.permissions.promptAnswer = 'refuse';
+    await phone.updateAlarm(alarmId, { label: 'Gym' });
+    expect(phone.getAlarm(alarmId)).toMatchObject({ enabled: false, isAwaitingPermission: true });
+  });
 });
 
 describe('deleting', () => {
@@ -184,6 +203,15 @@ describe('deleting', () => {
       Promise.all([...deletions, ...deletions].map((deletion) => deletion!.undo())),
     );
     expect(phone.getState().alarms.map(({ id }) => id)).toEqual([alarmId, otherId]);
+  });
+
+  it('does not let a second Undo overwrite an edit of the restored alarm', async () => {
+    const { phone, alarmId } = await createPhoneWithAlarm();
+    const deletion = await phone.deleteAlarm(alarmId);
+    await phone.runInApp(() => deletion!.undo());
+    await phone.updateAlarm(alarmId, { label: 'Gym' });
+    await phone.runInApp(() => deletion!.undo());
+    expect(phone.getAlarm(alarmId)?.label).toBe('Gym');
   });
 });
 

@@ -106,6 +106,36 @@ describe('the native fallback tone', () => {
     await phone.advanceClockTo('2027-01-13T07:05:15');
     expect(phone.getOutputs().trackTitle).toBe(MAIN_TONE_TITLE);
   });
+
+  it('gives the app 15 s to start', async () => {
+    const { phone } = await createLockedPhone();
+    await phone.advanceClockTo('2027-01-13T07:00:14');
+    expect(phone.getOutputs()).toEqual(NO_OUTPUTS);
+  });
+
+  it('gives a track that loads slowly 15 s after a late start', async () => {
+    const { phone } = await createPhoneWithAlarm();
+    phone.fakes.audio.isFailing = true;
+    await phone.rebootDevice({ bootTime: '2027-01-13T07:05' });
+    expect(phone.fakes.scheduler.fallbackEntries[0].triggerAtMs).toBe(
+      phone.parseTime('2027-01-13T07:05:15'),
+    );
+  });
+
+  it('is not planned for a morning whose music is playing, beyond its own entry', async () => {
+    const { phone } = await createPhoneWithAlarm({ repeatDays: [], preAlarm: MUSIC_10_MIN });
+    await phone.advanceClockTo('2027-01-13T06:55');
+    expect(phone.fakes.scheduler.fallbackEntries).toHaveLength(1);
+  });
+
+  it('stays 60 s ahead when the clock is set back mid-ring', async () => {
+    const { phone } = await createRingingPhone();
+    await phone.advanceClockBy(1000);
+    await phone.setSystemTime('2027-01-13T05:00');
+    expect(phone.fakes.scheduler.fallbackEntries[0].triggerAtMs).toBe(
+      phone.parseTime('2027-01-13T05:01'),
+    );
+  });
 });
 
 describe('the system alarm volume', () => {

@@ -133,4 +133,11 @@ describe('the pre-alarm ramp', () => {
 
     expect(callNames.slice(0, callNames.indexOf('audio.createPlayer'))).toContain('ticker.start');
   });
+
+  it('stops when the music is switched off while the light goes on', async () => {
+    const { phone, alarmId } = await createPhoneWithAlarm(ALL_PRE_ACTIONS);
+    await phone.advanceClockTo('2027-01-13T06:52');
+    await phone.updateAlarm(alarmId, { preAlarm: { enabled: false } });
+    expect(phone.getOutputs()).toMatchObject({ trackTitle: null, brightness: 20 });
+  });
 });

@@ -80,6 +80,22 @@ describe('track rotation', () => {
     await ringAndDismiss(phone, 14);
     expect(phone.getPlayedTitles()).toEqual(['A', 'B']);
   });
+
+  it('keeps playing the same player when the list is edited mid-ring', async () => {
+    const { phone, alarmId, trackIds } = await createPhoneWithMainTracks();
+    await phone.advanceClockTo('2027-01-13T07:01');
+    await phone.updateAlarm(alarmId, { mainSound: { trackIds: trackIds.slice(1) } });
+    expect(phone.getPlayedTitles()).toEqual(['A']);
+  });
+
+  it('does not advance again at a dismissal after the playing track was removed', async () => {
+    const { phone, alarmId, trackIds } = await createPhoneWithMainTracks();
+    await phone.advanceClockTo('2027-01-13T07:01');
+    await phone.updateAlarm(alarmId, { mainSound: { trackIds: trackIds.slice(1) } });
+    await phone.dismissAlarm();
+    await ringAndDismiss(phone, 14);
+    expect(phone.getPlayedTitles()).toEqual(['A', 'B']);
+  });
 });
 
 describe('a track that cannot be played', () => {
@@ -150,5 +166,36 @@ describe('a track that cannot be played', () => {
     await phone.setTrackContent(trackIds[0], 'hanging');
     await phone.advanceClockTo('2027-01-13T07:00');
     expect(phone.getHeldResources().playerCount).toBe(1);
+  });
+
+  it.each(['createPlayer', 'play'])('is skipped if %s throws', async (functionName) => {
+    const { phone } = await createPhoneWithMainTracks();
+    const { createPlayer } = phone.fakes.audio;
+    const throwError = () => {
+      throw new Error(`${functionName} failed`);
+    };
+    jest
+      .spyOn(phone.fakes.audio, 'createPlayer')
+      .mockImplementationOnce((...args) =>
+        functionName === 'play' ? { ...createPlayer(...args), play: throwError } : throwError(),
+      );
+    await phone.advanceClockTo('2027-01-13T07:00');
+    expect(phone.getOutputs().trackTitle).toBe('B');
+  });
+
+  it('moves the list past the track that replaced it mid-play', async () => {
+    const { phone, trackIds } = await createPhoneWithMainTracks();
+    await phone.setTrackContent(trackIds[0], 'truncated');
+    await phone.advanceClockTo('2027-01-13T07:01');
+    await phone.dismissAlarm();
+    await ringAndDismiss(phone, 14);
+    expect(phone.getPlayedTitles()).toEqual(['A', 'B', 'C']);
+  });
+
+  it('is replaced at once if it fails to load at a late start', async () => {
+    const { phone, trackIds } = await createPhoneWithMainTracks(['A']);
+    await phone.deleteTrackFile(trackIds[0]);
+    await phone.rebootDevice({ bootTime: '2027-01-13T07:01' });
+    expect(phone.getOutputs().trackTitle).toBe(MAIN_TONE_TITLE);
   });
 });

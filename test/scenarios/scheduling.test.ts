@@ -50,6 +50,17 @@ describe('the next occurrence', () => {
     expect(phone.getMissedNotifications()).toHaveLength(1);
     expect(phone.getOutputs()).toEqual(NO_OUTPUTS);
   });
+
+  it('still rings when a zone change mid-ramp moves it by half an hour', async () => {
+    const phone = await createSimulatedPhone({
+      initialTime: '2027-01-13T06:10',
+      timeZone: 'Asia/Karachi',
+    });
+    await phone.addAlarm({ preAlarm: { ...MUSIC_10_MIN, intervalMin: 60 } });
+    await phone.setTimeZone('Asia/Kolkata');
+    await phone.advanceClockTo('2027-01-13T07:00');
+    expect(phone.getOutputs().trackTitle).toBe(MAIN_TONE_TITLE);
+  });
 });
 
 describe('an occurrence that is found late', () => {
@@ -183,6 +194,14 @@ describe('skip next', () => {
     await phone.updateAlarm(alarmId, { enabled: false });
     expect(phone.getAlarm(alarmId)?.skipNext).toBe(false);
   });
+
+  it('skips tomorrow when today was already dismissed early', async () => {
+    const { phone, alarmId } = await createPhoneWithAlarm({ screenLight: LIGHT_10_MIN });
+    await phone.advanceClockTo('2027-01-13T06:55');
+    await phone.dismissAlarm();
+    await phone.updateAlarm(alarmId, { skipNext: true });
+    expect(phone.getAlarm(alarmId)?.skippedDate).toBe('2027-01-14');
+  });
 });
 
 describe('the scheduled triggers', () => {
@@ -240,5 +259,47 @@ describe('the scheduled triggers', () => {
     const { phone } = await createPhoneWithAlarm(ALL_PRE_ACTIONS);
     await phone.rebootDevice({ bootTime: '2027-01-13T03:00' });
     expect(phone.getHeldResources()).toEqual(NO_RESOURCES);
+  });
+
+  it('are in time order, whatever the order of creation', async () => {
+    const phone = await createPhone();
+    for (const hour of [9, 6, 8]) await phone.addAlarm({ hour });
+    expect(
+      [...phone.fakes.scheduler.ringTriggers.values()].map(({ notification }) => notification.body),
+    ).toEqual(['06:00', '08:00', '09:00']);
+  });
+
+  it('start the process for no pre-action that is off', async () => {
+    const { phone } = await createPhoneWithAlarm({ repeatDays: [] });
+    expect(phone.fakes.scheduler.startTimesMs[0]).toBe(phone.parseTime('2027-01-13T06:59:45'));
+  });
+
+  it('omit a skipped occurrence that follows the ringing one', async () => {
+    const { phone, alarmId } = await createRingingPhone();
+    await phone.updateAlarm(alarmId, { skipNext: true });
+    expect(phone.getWidget()).toEqual({ weekday: 'Friday', time: '07:00' });
+  });
+
+  it('do not repeat a ringing occurrence after a zone change to the west', async () => {
+    const { phone } = await createRingingPhone();
+    await phone.setTimeZone('Europe/London');
+    expect(phone.getWidget()).toEqual({ weekday: 'Thursday', time: '07:00' });
+  });
+
+  it('keep the wake lock until they are handed over', async () => {
+    const { phone } = await createRingingPhone();
+    const wakeLockStates: boolean[] = [];
+    phone.operatingSystem.observePortCall = (callName) => {
+      if (callName === 'scheduler.rescheduleAll') wakeLockStates.push(phone.fakes.ticker.isRunning);
+    };
+    await phone.dismissAlarm();
+    expect(wakeLockStates).toEqual([true]);
+  });
+
+  it('need no foreground service for an edit between alarms', async () => {
+    const phone = await createPhone();
+    const startTicker = jest.spyOn(phone.fakes.ticker, 'start');
+    await phone.addAlarm();
+    expect(startTicker).not.toHaveBeenCalled();
   });
 });

@@ -94,6 +94,15 @@ describe('alarms in the same minute', () => {
       expect(phone.getOutputs().trackTitle).toBe(expectedTitle);
     },
   );
+
+  it('are separate if one was created after the clock went back', async () => {
+    const { phone } = await createPhoneWithAlarms({});
+    await phone.advanceClockTo('2027-01-13T07:01');
+    await phone.setSystemTime('2027-01-13T06:30');
+    const laterAlarmId = await phone.addAlarm();
+    await phone.dismissAlarm();
+    expect(phone.getAlarm(laterAlarmId)?.enabled).toBe(true);
+  });
 });
 
 describe('an alarm that reaches its time while another rings', () => {
@@ -139,6 +148,50 @@ describe('an alarm that reaches its time while another rings', () => {
     await phone.rebootDevice({ isLocked: true });
     await phone.advanceClockTo('2027-01-13T07:10:15');
     expect(phone.getOutputs()).toMatchObject({ trackTitle: MAIN_TONE_TITLE, volume: 35 });
+  });
+
+  it.each([0, 1])(
+    'is not interrupted by Undo of an alarm that rang after %i snoozes',
+    async (snoozeCount) => {
+      const { phone, alarmIds } = await createPhoneWithAlarms(
+        { dismissConfig: { snoozeMin: 1 } },
+        { minute: 2 },
+      );
+      await phone.advanceClockTo('2027-01-13T07:00');
+      if (snoozeCount > 0) await phone.snoozeAlarm();
+      await phone.advanceClockTo('2027-01-13T07:03');
+      const deletion = await phone.deleteAlarm(alarmIds[0]);
+      await phone.runInApp(() => deletion!.undo());
+      expect(phone.getOutputs().trackTitle).toBe('2');
+      expect(phone.getRingSession(alarmIds[0])?.state).toBe(
+        snoozeCount > 0 ? 'snoozed' : 'scheduled',
+      );
+    },
+  );
+
+  it('keeps waiting when an unrelated alarm is deleted', async () => {
+    const { phone, alarmIds } = await createPhoneWithAlarms({}, { minute: 2 }, { hour: 9 });
+    await phone.advanceClockTo('2027-01-13T07:03');
+    const expectedSessions = phone.getState().ringSessions;
+    await phone.deleteAlarm(alarmIds[2]);
+    expect(phone.getState().ringSessions).toEqual(expectedSessions);
+  });
+
+  it('goes before an older session whose snooze ends later', async () => {
+    const { phone } = await createPhoneWithAlarms({}, { minute: 1 }, { minute: 2 });
+    await phone.advanceClockTo('2027-01-13T07:00');
+    await phone.snoozeAlarm();
+    await phone.advanceClockTo('2027-01-13T07:06');
+    await phone.dismissAlarm();
+    expect(phone.getOutputs().trackTitle).toBe('3');
+  });
+
+  it('does not sound its fallback tone while the first still rings', async () => {
+    const { phone } = await createPhoneWithAlarms({}, { minute: 2 });
+    await phone.advanceClockTo('2027-01-13T07:03');
+    expect(phone.fakes.scheduler.fallbackEntries.at(-1)?.triggerAtMs).toBe(
+      phone.parseTime('2027-01-13T07:10:15'),
+    );
   });
 });
 

@@ -96,4 +96,29 @@ describe('a snooze', () => {
       { title: 'Missed alarm', body: 'Wednesday 07:00' },
     ]);
   });
+
+  it('is forgotten when the alarm is switched off and on', async () => {
+    const { phone, alarmId } = await createSnoozedPhone();
+    await phone.setTimeZone('Europe/London');
+    await phone.updateAlarm(alarmId, { enabled: false });
+    await phone.updateAlarm(alarmId, { enabled: true });
+    expect(phone.getRingSession(alarmId)).toBeUndefined();
+  });
+
+  it('does not reopen its countdown for the same occurrence after a dismissal', async () => {
+    const { phone } = await createSnoozedPhone();
+    await phone.dismissAlarm();
+    expect(
+      await phone.runInApp((services) => services.getSnapshot().state.openedOccurrenceId),
+    ).toBeNull();
+  });
+
+  it.each(['snooze', 'stopPreActions', 'dismiss'] as const)(
+    'is untouched by a stale %s',
+    async (actionName) => {
+      const { phone, alarmId } = await createSnoozedPhone();
+      await phone.runInApp(({ wakeUp }) => wakeUp[actionName]('an-ended-occurrence'));
+      expect(phone.getRingSession(alarmId)).toMatchObject({ state: 'snoozed', snoozeCount: 1 });
+    },
+  );
 });

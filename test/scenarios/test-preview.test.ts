@@ -134,6 +134,19 @@ describe('the Test preview', () => {
       userMessage: expect.stringContaining('already waking you'),
     });
   });
+
+  it('leaves a pre-action that is off switched off', async () => {
+    const phone = await createTestingPhone({ screenLight: { enabled: true } });
+    await phone.advanceClockBy(23_000);
+    expect(phone.getOutputs()).toMatchObject({ trackTitle: null, isTorchOn: false });
+  });
+
+  it('does not reschedule on its ticks', async () => {
+    const phone = await createTestingPhone({ preAlarm: MUSIC_10_MIN });
+    phone.fakes.scheduler.rescheduleCount = 0;
+    await phone.advanceClockBy(20_000);
+    expect(phone.fakes.scheduler.rescheduleCount).toBe(0);
+  });
 });
 
 describe('a track preview', () => {
