@@ -22,8 +22,17 @@ export const timestampSchema = z.number().min(0).max(Date.UTC(9000, 0));
 /** A calendar date in the phone's time zone, as `yyyy-MM-dd`. */
 const localDateSchema = z.string().date();
 
+/** `z.array` would allocate a parse context per id, which slows a cold start with full lists. */
+const trackIdsSchema = z.custom<string[]>(
+  (value) =>
+    Array.isArray(value) &&
+    value.length <= MAX_TRACKS_PER_LIST &&
+    value.every((trackId) => typeof trackId === 'string'),
+  `trackIds must be at most ${MAX_TRACKS_PER_LIST} strings`,
+);
+
 const trackListSchema = z.object({
-  trackIds: z.array(z.string()).max(MAX_TRACKS_PER_LIST),
+  trackIds: trackIdsSchema,
   nextTrackIndex: z.number().int().min(0),
   /** Stored beside the index, so that one write both advances the list and records why. */
   lastPlayed: z.object({ occurrenceId: z.string(), trackId: z.string() }).nullable(),

@@ -118,6 +118,8 @@ describe('saving', () => {
     { repeatDays: [7] },
     { label: 'x'.repeat(41) },
     { mainSound: { volume: 101 } },
+    { mainSound: { trackIds: ['a', 7] } },
+    { mainSound: { trackIds: Array.from({ length: 101 }, String) } },
     { preAlarm: { intervalMin: 0 } },
     { screenLight: { maxBrightness: 9 } },
     { screenLight: { colorHex: '#FFB25E00' } },
