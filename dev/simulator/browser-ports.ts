@@ -1,6 +1,6 @@
 /** The ports in which the preview differs from the fakes of the tests. */
 import { createStorageAdapter } from '@/adapters/storage';
-import type { PermissionsPort, StoragePort, SystemPort } from '@/services/ports';
+import type { BatteryPort, PermissionsPort, StoragePort, SystemPort } from '@/services/ports';
 import type { FakePermissions } from '@/test/fakes/permissions';
 import type { FakeStorage } from '@/test/fakes/storage';
 import type { FakeSystem } from '@/test/fakes/system';
@@ -16,6 +16,16 @@ export function createBrowserStorage(fake: FakeStorage): StoragePort {
   return {
     getItem: (key) => (fake.isReadFailing ? fake : adapter).getItem(key),
     setItem: (key, value) => (fake.isWriteFailing ? fake : adapter).setItem(key, value),
+  };
+}
+
+/** Answers in a later task, as a native call does, so that the screen can paint in between. */
+export function createBrowserBattery(fake: BatteryPort): BatteryPort {
+  return {
+    getStatus: async () => {
+      await new Promise((resolve) => setTimeout(resolve));
+      return fake.getStatus();
+    },
   };
 }
 

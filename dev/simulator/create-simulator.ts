@@ -15,6 +15,7 @@ import {
   type BrowserMediaFiles,
 } from './browser-media-files';
 import {
+  createBrowserBattery,
   createBrowserPermissions,
   createBrowserStorage,
   createBrowserSystem,
@@ -74,6 +75,7 @@ export async function createSimulator(): Promise<Simulator> {
   const mediaFiles = createBrowserMediaFiles();
   const operatingSystem = createFakeOperatingSystem(fakes, {
     audio,
+    battery: createBrowserBattery(fakes.battery),
     mediaFiles,
     permissions: createBrowserPermissions(fakes.permissions),
     storage: createBrowserStorage(fakes.storage),
