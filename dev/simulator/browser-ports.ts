@@ -23,7 +23,13 @@ export function createBrowserStorage(fake: FakeStorage): StoragePort {
 export function createBrowserBattery(fake: BatteryPort): BatteryPort {
   return {
     getStatus: async () => {
-      await new Promise((resolve) => setTimeout(resolve));
+      // A message, because a native call also answers while JavaScript timers are stopped.
+      const { port1, port2 } = new MessageChannel();
+      await new Promise((resolve) => {
+        port1.onmessage = resolve;
+        port2.postMessage(null);
+      });
+      port1.close();
       return fake.getStatus();
     },
   };
