@@ -34,5 +34,10 @@ const screensProject = {
   setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
 };
 
-// The timeout covers the first screen test, which transforms React Native on a cold cache.
-module.exports = { projects: [nodeProject, androidProject, screensProject], testTimeout: 180_000 };
+module.exports = {
+  projects: [nodeProject, androidProject, screensProject],
+  // Jest's default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: 2,
+  // The first screen test transforms React Native on a cold cache.
+  testTimeout: 180_000,
+};
