@@ -31,8 +31,7 @@ export function createMediaCleanup(
   async function deleteFiles(): Promise<void> {
     const storedUris = await mediaFiles.listFileUris();
     const snapshot = snapshots.getSnapshot();
-    // Even an edit that changes nothing would cancel the triggers of alarms that storage has lost.
-    if (snapshot.status !== 'ready' || !isCleanupAllowed(snapshot.state)) return;
+    if (snapshot.status !== 'ready') return;
     if (storedUris.length === 0 && snapshot.state.tracks.length === 0) return;
 
     const state = await engine.applyEdit('tracks', (current) =>
